@@ -1,0 +1,3 @@
+export * from './describeFiredAlert';
+export * from './priceAlert';
+export * from './routes';

@@ -1,0 +1,2 @@
+export * from './newsItem';
+export * from './routes';

@@ -1,0 +1,5 @@
+export * from './chartSettings';
+export * from './drawing';
+export * from './record';
+export * from './routes';
+export * from './watchlist';
