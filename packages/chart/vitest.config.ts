@@ -1,0 +1,4 @@
+import { defineConfig } from 'vitest/config';
+
+// Without isolation, the test files of one worker load CanvasKit once.
+export default defineConfig({ test: { isolate: false, testTimeout: 60_000 } });
