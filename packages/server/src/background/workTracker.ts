@@ -1,0 +1,28 @@
+import { setImmediate } from 'node:timers/promises';
+
+/** Records work that nothing else awaits, such as the handler of an aborted request, so that shutdown can. */
+export interface WorkTracker {
+  trackWork<Result>(work: Result | Promise<Result>): Promise<Result>;
+  waitUntilIdle(): Promise<void>;
+}
+
+export function createWorkTracker(): WorkTracker {
+  const pendingWork = new Set<unknown>();
+  return {
+    async trackWork(work) {
+      pendingWork.add(work);
+      try {
+        return await work;
+      } finally {
+        pendingWork.delete(work);
+      }
+    },
+    async waitUntilIdle() {
+      while (pendingWork.size > 0) {
+        await Promise.allSettled(pendingWork);
+        // Lets settled work start what follows it, as authentication does the handler.
+        await setImmediate();
+      }
+    },
+  };
+}

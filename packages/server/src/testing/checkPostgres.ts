@@ -1,0 +1,3 @@
+import { getTestServerUrl, requirePostgres } from './localPostgres';
+
+await requirePostgres(getTestServerUrl(), 'TEST_DATABASE_URL');
