@@ -1,0 +1,48 @@
+import type { Generated, JSONColumnType } from 'kysely';
+
+import type { AssetKind, Currency, Exchange, StoredTimeframe } from '@phin/core';
+
+import type { SourceQuote } from './buildQuote';
+
+export interface MarketTables {
+  assets: {
+    symbol: string;
+    kind: AssetKind;
+    exchange: Exchange | null;
+    currency: Currency;
+    name: string;
+    nameEn: string | null;
+    shortName: string | null;
+    sector: string | null;
+    sectorEn: string | null;
+    sharesOutstanding: number | null;
+    historyVersion: Generated<number>;
+    delistedAt: Date | null;
+    updatedAt: Generated<Date>;
+  };
+  /** `t` is the start of the bucket, in epoch milliseconds. */
+  candles: {
+    symbol: string;
+    timeframe: StoredTimeframe;
+    t: number;
+    o: number;
+    h: number;
+    l: number;
+    c: number;
+    v: number;
+  };
+  referencePrices: {
+    symbol: string;
+    date: string;
+    referencePrice: number;
+    ceilingPrice: number | null;
+    floorPrice: number | null;
+  };
+  holidays: { date: string };
+  /** A series holds every candle that its feed had from `startTime` on, as of `fetchTime`. */
+  fetchedRanges: { symbol: string; timeframe: StoredTimeframe; startTime: number; fetchTime: number };
+  /** The leader's latest poll of each feed. `changeTime` is when any of its prices last changed. */
+  feedStates: { feedName: string; changeTime: number; quotes: JSONColumnType<SourceQuote[]> };
+  /** The symbols that a client of any instance has on screen. */
+  openSymbols: { symbol: string; reportTime: number };
+}
