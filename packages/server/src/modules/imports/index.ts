@@ -1,0 +1,11 @@
+export { importDirectory } from './importDirectory';
+export type { ImportOptions, ImportProgress, ImportSummary, SkipReason } from './importer';
+export { ImportError } from './ImportError';
+export { importAssets, type AssetImportSummary } from './importers/importAssets';
+export { importCandles } from './importers/importCandles';
+export { importForeignFlow } from './importers/importForeignFlow';
+export { importFundamentals } from './importers/importFundamentals';
+export { importFundHoldings } from './importers/importFundHoldings';
+export { importHolidays } from './importers/importHolidays';
+export { importReferencePrices } from './importers/importReferencePrices';
+export type { ImportConnection } from './runImport';
