@@ -1,0 +1,96 @@
+import type { Translation } from '../translation';
+import type { community as source } from '../vi/community';
+
+export const community: Translation<typeof source> = {
+  deletedAuthor: 'Deleted author',
+  price: '{{price}} Coffee',
+  unlockCount_one: '{{count}} unlock',
+  unlockCount_other: '{{count}} unlocks',
+  filters: { all: 'Latest', unlocked: 'Unlocked', authored: 'Mine' },
+  status: { unlocked: 'Unlocked', hidden: 'Hidden', withdrawn: 'Withdrawn' },
+  empty: {
+    all: { title: 'No reports yet', message: 'Finish an AI Council session and publish it to be the first.' },
+    unlocked: { title: 'Nothing unlocked yet', message: 'Reports you unlock stay here, even if they are withdrawn.' },
+    authored: {
+      title: 'Nothing published yet',
+      message: 'Publish a finished AI Council session to earn {{share}}% of the Coffee from each unlock.',
+    },
+  },
+  report: {
+    title: 'Report',
+    hiddenNotice: 'A moderator has hidden this report. Its buyers can still read it.',
+    withdrawnNotice: 'The author has withdrawn this report. Its buyers can still read it.',
+    lockedTitle: 'The rest is locked',
+    lockedMessage: 'The full report has the whole debate, the figures it cites and the risk frame.',
+    unavailableTitle: 'This report is no longer available',
+    unavailableMessage: 'It was withdrawn or hidden. You have not been charged.',
+  },
+  unlock: {
+    action: 'Unlock · {{price}} Coffee',
+    title: 'Unlock this report?',
+    message: 'Pay once and read it at any time.',
+    price: 'Report price',
+    balance: 'Current balance',
+    balanceAfter: 'Balance after unlocking',
+    confirm: 'Pay {{price}} Coffee',
+  },
+  menu: { title: 'Options', flagged: 'You have flagged this report' },
+  actions: {
+    flag: {
+      label: 'Flag report',
+      message: 'Flag content that is misleading, promotional or abusive. The author will not know who flagged it.',
+      done: 'Flagged. Thank you.',
+    },
+    block: {
+      label: 'Block author',
+      message: "This author's reports will no longer appear in Latest. You can unblock them in Settings.",
+      done: 'Author blocked',
+    },
+    unblock: {
+      label: 'Unblock author',
+      message: "This author's reports will appear in Latest again.",
+      done: 'Author unblocked',
+    },
+    withdraw: {
+      label: 'Withdraw report',
+      message: 'The report goes off sale and cannot be published again. Its buyers keep it.',
+      done: 'Report withdrawn',
+    },
+    hide: {
+      label: 'Hide report',
+      message: 'The report disappears from Community for good. Its buyers keep it.',
+      done: 'Report hidden',
+    },
+  },
+  flagCount_one: '{{count}} flag',
+  flagCount_other: '{{count}} flags',
+  publish: {
+    title: 'Publish report',
+    titleLabel: 'Title',
+    titlePlaceholder: '{{symbol}}: what stands out',
+    titleRule: '{{min}} to {{max}} characters.',
+    titleError: 'The title needs {{min}} to {{max}} characters.',
+    priceLabel: 'Unlock price',
+    priceUnit: 'Coffee',
+    priceError: 'Enter a whole number from {{min}} to {{max}}.',
+    earning: 'You earn {{earning}} Coffee for each unlock.',
+    notice:
+      'Below is the exact text that will be published, without your question. Read it first: a report can be withdrawn, but not edited.',
+    previewSection: 'Free preview',
+    paidSection: 'For buyers only',
+    submit: 'Publish as {{alias}}',
+    done: 'Report published',
+    publishedTitle: 'This session is already published',
+    openReport: 'View report',
+    discardTitle: 'Discard this draft?',
+    discardMessage: 'The title and price you entered will not be saved.',
+    discard: 'Discard',
+  },
+  blocked: {
+    title: 'Blocked authors',
+    unblock: 'Unblock',
+    unblockAuthor: 'Unblock {{alias}}',
+    emptyTitle: 'You have not blocked anyone',
+    emptyMessage: 'To block an author, open Options in one of their reports.',
+  },
+};

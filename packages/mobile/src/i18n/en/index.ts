@@ -1,0 +1,16 @@
+export { account } from './account';
+export { alerts } from './alerts';
+export { analysis } from './analysis';
+export { chart } from './chart';
+export { common } from './common';
+export { community } from './community';
+export { errors } from './errors';
+export { market } from './market';
+export { markets } from './markets';
+export { news } from './news';
+export { profile } from './profile';
+export { search } from './search';
+export { settings } from './settings';
+export { today } from './today';
+export { wallet } from './wallet';
+export { watchlist } from './watchlist';

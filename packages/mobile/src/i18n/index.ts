@@ -1,0 +1,2 @@
+export * from './useFormatters';
+export * from './useLocale';

@@ -1,0 +1,51 @@
+export const profile = {
+  openChart: 'Mở biểu đồ',
+  addToWatchlist: 'Thêm theo dõi',
+  watching: 'Đang theo dõi',
+  createAlert: 'Tạo cảnh báo giá',
+  points: 'điểm',
+  noTradeYet: 'Chưa khớp lệnh',
+  unknown: {
+    title: 'Không có dữ liệu',
+    message: '{{symbol}} đã hủy niêm yết hoặc chưa có trên Phin.',
+  },
+  periods: {
+    day: '1 ngày',
+    month: '1 tháng',
+    quarter: '3 tháng',
+    year: '1 năm',
+    fiveYears: '5 năm',
+  },
+  priceHistory: {
+    label: 'Biểu đồ giá {{period}}',
+    since: 'từ {{date}}',
+    sinceReference: 'so với tham chiếu',
+    empty: 'Chưa có dữ liệu cho khoảng thời gian này.',
+  },
+  limits: {
+    floor: 'Sàn',
+    reference: 'Tham chiếu',
+    ceiling: 'Trần',
+  },
+  ranges: {
+    title: 'Vùng giá',
+    day: 'Trong ngày',
+    year: '52 tuần',
+    label: '{{title}}: từ {{low}} đến {{high}}',
+  },
+  figures: {
+    title: 'Thông tin chính',
+    open: 'Giá mở cửa',
+    volume: 'Khối lượng',
+    marketCap: 'Vốn hóa',
+    sharesOutstanding: 'Cổ phiếu lưu hành',
+    exchange: 'Sàn giao dịch',
+    sector: 'Ngành',
+  },
+  valuation: {
+    title: 'Định giá',
+    period: 'BCTC đến {{date}}',
+    sectorMedian: 'Trung vị ngành',
+  },
+  relatedNews: 'Tin liên quan',
+} as const;

@@ -1,0 +1,50 @@
+export const today = {
+  weekdays: {
+    sunday: 'Chủ Nhật',
+    monday: 'Thứ Hai',
+    tuesday: 'Thứ Ba',
+    wednesday: 'Thứ Tư',
+    thursday: 'Thứ Năm',
+    friday: 'Thứ Sáu',
+    saturday: 'Thứ Bảy',
+  },
+  session: 'Phiên {{date}}',
+  empty: {
+    title: 'Chưa có dữ liệu thị trường',
+    message: 'Kéo xuống để tải lại sau ít phút.',
+  },
+  breadth: {
+    title: 'Độ rộng thị trường',
+    ceiling: 'Trần',
+    up: 'Tăng',
+    reference: 'Đứng giá',
+    down: 'Giảm',
+    floor: 'Sàn',
+  },
+  movers: {
+    title: 'Biến động mạnh',
+    note: 'Giao dịch từ 1 tỷ đồng',
+    gainers: 'Tăng giá',
+    losers: 'Giảm giá',
+    empty: {
+      gainers: 'Chưa có mã nào tăng giá.',
+      losers: 'Chưa có mã nào giảm giá.',
+    },
+  },
+  watchlistMovers: 'Mã bạn theo dõi',
+  headlines: 'Tin mới nhất',
+  sectors: {
+    title: 'Bản đồ ngành',
+    note: 'Tính theo vốn hóa',
+    largestStocks: 'Vốn hóa lớn nhất',
+  },
+  foreignFlow: {
+    title: 'Khối ngoại',
+    bought: 'Mua',
+    sold: 'Bán',
+    netBuy: 'Mua ròng',
+    netSell: 'Bán ròng',
+    topNetBuys: 'Mua ròng nhiều nhất',
+    topNetSells: 'Bán ròng nhiều nhất',
+  },
+} as const;
