@@ -1,0 +1,8 @@
+const INITIAL_DELAY_MS = 1_000;
+const MAX_DELAY_MS = 15_000;
+
+/** Exponential backoff. The jitter keeps phones from reconnecting together after a server restart. */
+export function calculateBackoffMs(failureCount: number): number {
+  const delayMs = Math.min(INITIAL_DELAY_MS * 2 ** failureCount, MAX_DELAY_MS);
+  return delayMs * (0.5 + Math.random() / 2);
+}

@@ -1,0 +1,20 @@
+export interface Emitter<Value> {
+  emit: (value: Value) => void;
+  /** Returns the function that unsubscribes. */
+  subscribe: (listener: (value: Value) => void) => () => void;
+}
+
+export function createEmitter<Value = void>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    emit(value) {
+      for (const listener of [...listeners]) listener(value);
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}

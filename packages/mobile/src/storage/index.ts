@@ -1,0 +1,2 @@
+export * from './useStoredValue';
+export type { StoredValue, VersionedStorage } from './versionedStorage';
