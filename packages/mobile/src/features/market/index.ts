@@ -1,0 +1,14 @@
+export * from './assetNames';
+export * from './AssetRow';
+export * from './AssetTag';
+export * from './ChangeTag';
+export * from './FreshnessBadge';
+export { useAsset, useAssetCatalog, useHolidays } from './marketContexts';
+export * from './PriceFlash';
+export type { QuoteFigures } from './quotes/quoteStore';
+export * from './SessionBadge';
+export * from './useChangeColumnWidth';
+export * from './useQuote';
+export * from './useQuotes';
+export * from './useQuoteSnapshot';
+export * from './useStreamEvents';
