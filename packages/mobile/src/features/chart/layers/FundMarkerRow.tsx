@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatMonthYear, type FundMarker } from '@phin/core';
+
+import { useFormatters, useLocale } from '../../../i18n';
+import { SPACING, type ColorToken } from '../../../theme';
+import { Text } from '../../../ui';
+
+/** A smaller change is displayed as 0.00. */
+const MIN_VISIBLE_CHANGE = 0.005;
+
+function getChangeColor(points: number): ColorToken {
+  if (Math.abs(points) < MIN_VISIBLE_CHANGE) return 'textSecondary';
+  return points > 0 ? 'up' : 'down';
+}
+
+export function FundMarkerRow({ marker }: { marker: FundMarker }): ReactElement {
+  const { label, value, weightPct, weightChange } = marker;
+  const { t } = useTranslation('chart');
+  const locale = useLocale();
+  const { formatCompactNumber, formatDate, formatSignedNumber, formatUnsignedPercent } = useFormatters();
+
+  const changeText = weightChange
+    ? t('markers.weightChange', {
+        points: formatSignedNumber(weightChange.points, 2),
+        date: formatMonthYear(Date.parse(weightChange.since), locale),
+      })
+    : t('markers.firstDisclosure');
+
+  return (
+    <View accessible style={styles.row}>
+      <View style={styles.line}>
+        <Text variant="rowText" style={styles.leading}>
+          {label}
+        </Text>
+        <Text variant="rowTitle" isNumeric>
+          {t('markers.weight', { weight: formatUnsignedPercent(weightPct) })}
+        </Text>
+      </View>
+      <View style={styles.line}>
+        <Text variant="secondary" style={styles.leading}>
+          {formatDate(marker.t)}
+          {value !== null && ` · ${t('markers.holdingValue', { value: formatCompactNumber(value) })}`}
+        </Text>
+        <Text variant="secondary" color={getChangeColor(weightChange?.points ?? 0)} isNumeric>
+          {changeText}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  line: { flexDirection: 'row', gap: SPACING.md },
+  leading: { flex: 1 },
+});
