@@ -1,0 +1,3 @@
+export { useHeadlines } from './newsQueries';
+export * from './NewsRow';
+export * from './NewsSkeleton';
