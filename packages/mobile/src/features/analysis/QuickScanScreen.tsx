@@ -1,0 +1,40 @@
+import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { StackScreenProps } from '../../navigation';
+import { SPACING } from '../../theme';
+import { Button, ScrollContent } from '../../ui';
+import { NewCouncilButton } from './council/NewCouncilButton';
+import { ScanProgress } from './quickScan/ScanProgress';
+import { ScanResult } from './quickScan/ScanResult';
+import { useRun } from './runs/runQueries';
+import { RunScreen } from './runs/RunScreen';
+
+export function QuickScanScreen({ navigation, route }: StackScreenProps<'QuickScan'>): ReactElement {
+  const { t } = useTranslation('analysis');
+  const query = useRun(route.params.runId);
+  const run = query.data?.kind === 'quick_scan' ? query.data : undefined;
+
+  const footer = run?.status === 'done' && (
+    <View style={styles.actions}>
+      <Button
+        variant="secondary"
+        icon={ChartCandlestick}
+        label={t('scan.openChart')}
+        onPress={() => navigation.navigate('Chart', { symbol: run.symbol })}
+        style={styles.action}
+      />
+      <NewCouncilButton variant="secondary" label={t('kinds.council')} symbol={run.symbol} style={styles.action} />
+    </View>
+  );
+
+  return (
+    <RunScreen kind="quick_scan" query={query} footer={footer}>
+      <ScrollContent>{run?.result ? <ScanResult result={run.result} /> : <ScanProgress />}</ScrollContent>
+    </RunScreen>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', gap: SPACING.sm }, action: { flex: 1 } });
