@@ -1,0 +1,3 @@
+export type * from './routes';
+export * from './TabScreen';
+export * from './useOpenTab';
