@@ -42,7 +42,7 @@ async function connectModel({ firstClose, dailyStep, otherValue, ...priceUnit }:
       figures: [...calculatePriceFigures(candles, technicals), ...otherFigures],
       headlines: [],
     },
-    question: null,
+    question: 'What is the biggest risk?',
     locale,
     chatModel: createChatModel({ baseUrl: server.baseUrl, model: 'stand-in', maxConcurrency: 16 }),
     priority: 0,
@@ -67,6 +67,18 @@ it('writes a Quick Scan from the figures in the prompt', async () => {
   const { summary } = await generateQuickScan(context);
 
   expect(summary).toMatch(/25,900.*overbought.*24,000/);
+});
+
+it.each([
+  ['Xu hướng có bền không?', 'MA20'],
+  ['Giá đang đắt hay rẻ?', 'P/E'],
+  ['Ngành thép đã phục hồi chưa?', 'Lợi nhuận'],
+])('answers "%s" with a sentence on %s', async (question, expectedSubject) => {
+  const { context } = await connectModel(RISING_STOCK, 'vi');
+
+  const { answer } = await generateCouncil({ ...context, question });
+
+  expect(answer?.text).toMatch(new RegExp(expectedSubject, 'i'));
 });
 
 it.each([

@@ -2,8 +2,8 @@ import { setTimeout } from 'node:timers/promises';
 import fastify from 'fastify';
 import { z } from 'zod';
 
-import { COUNCIL_ROLES, RISK_LEVELS, STANCES } from '@phin/core';
-import type { PromptData } from '@phin/server/modules/analysis/generation/buildPrompts';
+import { RISK_LEVELS, STANCES } from '@phin/core';
+import { TASK_NAMES, type PromptData } from '@phin/server/modules/analysis/generation/buildPrompts';
 
 import type { ModelBehavior } from '../control/controlRoutes';
 import { writeOutput } from './writeOutput';
@@ -29,7 +29,7 @@ const requestSchema = z.object({
   messages: z.tuple([messageSchema, messageSchema]),
   response_format: z.object({
     json_schema: z.object({
-      name: z.enum([...COUNCIL_ROLES, 'quick_scan']),
+      name: z.enum(TASK_NAMES),
       schema: z.object({ properties: allowedValuesSchema }),
     }),
   }),

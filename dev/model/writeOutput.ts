@@ -1,5 +1,5 @@
-import type { CouncilRole, RiskLevel, SpecialistRole, Stance } from '@phin/core';
-import type { PromptData } from '@phin/server/modules/analysis/generation/buildPrompts';
+import type { RiskLevel, SpecialistRole, Stance } from '@phin/core';
+import type { PromptData, TaskName } from '@phin/server/modules/analysis/generation/buildPrompts';
 
 import * as company from './sentences/company';
 import * as debate from './sentences/debate';
@@ -7,7 +7,8 @@ import * as market from './sentences/market';
 import * as risk from './sentences/risk';
 import * as technical from './sentences/technical';
 import type { Topic } from './sentences/topic';
-import { writeSentences, type WrittenSentence } from './writeSentences';
+import { writeAnswer } from './writeAnswer';
+import { joinSentences, writeSentences, type WrittenSentence } from './writeSentences';
 
 /** The values that the request's JSON Schema allows. */
 export interface AllowedValues {
@@ -56,10 +57,6 @@ const RISK_TOPICS = [
 function getStance(score: number): Stance {
   if (score === 0) return 'neutral';
   return score > 0 ? 'bullish' : 'bearish';
-}
-
-function joinSentences(sentences: readonly WrittenSentence[]): string {
-  return sentences.map(({ text }) => text).join(' ');
 }
 
 function getMajorityStance({ debate: cards = [] }: PromptData): Stance {
@@ -119,12 +116,14 @@ function writeModerator(data: PromptData, { riskLevels }: AllowedValues): object
 }
 
 /** Writes the reply for one task from the figures in its prompt. */
-export function writeOutput(name: CouncilRole | 'quick_scan', data: PromptData, allowedValues: AllowedValues): object {
+export function writeOutput(name: TaskName, data: PromptData, allowedValues: AllowedValues): object {
   switch (name) {
     case 'quick_scan': {
       const [trend, momentum, levels] = writeSentences(SPECIALIST_TOPICS.technical, data).map(({ text }) => text);
       return { trend, momentum, levels };
     }
+    case 'answer':
+      return { answer: writeAnswer(data) };
     case 'bull':
       return writeAdvocate('bullish', data);
     case 'bear':

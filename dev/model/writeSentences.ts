@@ -50,3 +50,7 @@ export function writeSentences(topics: readonly Topic[], data: PromptData, speci
     return candidates.find(({ text }) => !text.includes('{')) ?? [];
   });
 }
+
+export function joinSentences(sentences: readonly WrittenSentence[]): string {
+  return sentences.map(({ text }) => text).join(' ');
+}

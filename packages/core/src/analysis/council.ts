@@ -81,6 +81,9 @@ export type RoleCard = z.infer<typeof roleCardSchema>;
 const riskFrameSchema = z.object({ level: z.enum(RISK_LEVELS), keyRisks: z.array(z.string()) });
 export type RiskFrame = z.infer<typeof riskFrameSchema>;
 
+const councilAnswerSchema = z.object({ text: z.string(), figures: z.array(figureSchema) });
+export type CouncilAnswer = z.infer<typeof councilAnswerSchema>;
+
 export const councilResultSchema = z.object({
   asset: assetSchema.pick({ kind: true, currency: true }),
   /** The date of the newest candle. */
@@ -89,6 +92,8 @@ export const councilResultSchema = z.object({
   cards: z.array(roleCardSchema),
   /** Null while the run is pending. */
   riskFrame: riskFrameSchema.nullable(),
+  /** The only field that derives from the question, so a report omits it. Absent while pending or without a question. */
+  answer: councilAnswerSchema.optional(),
   disclaimer: z.string(),
 });
 export type CouncilResult = z.infer<typeof councilResultSchema>;

@@ -27,6 +27,19 @@ describe('CouncilSessionScreen', () => {
     expect(screen.getByText(DISCLAIMER.en)).toBeOnTheScreen();
   });
 
+  it('shows the answer to the question', async () => {
+    await renderSession({ result: { ...TEST_COUNCIL_RESULT, answer: { text: 'While support holds.', figures: [] } } });
+
+    expect(await screen.findByText('While support holds.')).toBeOnTheScreen();
+  });
+
+  it('has no answer section without a question', async () => {
+    await renderSession({ question: null });
+    await screen.findByText(DISCLAIMER.en);
+
+    expect(screen.queryByText('Only you see this')).not.toBeOnTheScreen();
+  });
+
   it('shows the three debaters at work once the specialists have finished', async () => {
     await renderPendingSession(TEST_COUNCIL_RESULT.cards.slice(0, 8));
 

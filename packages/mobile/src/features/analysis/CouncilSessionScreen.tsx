@@ -2,6 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import type { StackScreenProps } from '../../navigation';
+import { AnswerSection } from './council/AnswerSection';
 import { CouncilDebate } from './council/CouncilDebate';
 import { CouncilOverview } from './council/CouncilOverview';
 import { SessionActions } from './council/SessionActions';
@@ -21,6 +22,7 @@ export function CouncilSessionScreen({ route }: StackScreenProps<'CouncilSession
       {run && (
         <ScrollView ref={scrollView}>
           <CouncilOverview run={run} />
+          {run.question !== null && <AnswerSection result={run.result} />}
           <CouncilDebate result={run.result} />
         </ScrollView>
       )}

@@ -22,7 +22,7 @@ export const analysis: Translation<typeof source> = {
     changeAsset: 'Change',
     question: 'Your question (optional)',
     questionPlaceholder: 'What should the council look into?',
-    questionHint: '{{length}}/{{maxLength}} · Your question is left out of reports you publish',
+    questionHint: '{{length}}/{{maxLength}} · Only you see the question and its answer',
     questionTooLong: 'Your question has {{length}} characters. The limit is {{maxLength}}.',
     suggestions: {
       risk: 'What is the biggest risk?',
@@ -41,6 +41,9 @@ export const analysis: Translation<typeof source> = {
     },
     progress: 'In session · {{cardCount}} of {{roleCount}} views',
     backgroundNote: 'You can leave this screen. The session will continue.',
+    answer: 'Answer',
+    answerVisibility: 'Only you see this',
+    answerPending: 'The council answers your question after the debate.',
     writing: 'Analysing',
     queued: 'Up next',
     noData: 'No data',

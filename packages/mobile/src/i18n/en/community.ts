@@ -75,7 +75,7 @@ export const community: Translation<typeof source> = {
     priceError: 'Enter a whole number from {{min}} to {{max}}.',
     earning: 'You earn {{earning}} Coffee for each unlock.',
     notice:
-      'Below is the exact text that will be published, without your question. Read it first: a report can be withdrawn, but not edited.',
+      'Below is the exact text that will be published, without your question or its answer. Read it first: a report can be withdrawn, but not edited.',
     previewSection: 'Free preview',
     paidSection: 'For buyers only',
     submit: 'Publish as {{alias}}',

@@ -19,7 +19,7 @@ export const analysis = {
     changeAsset: 'Đổi mã',
     question: 'Câu hỏi của bạn (không bắt buộc)',
     questionPlaceholder: 'Bạn muốn hội đồng làm rõ điều gì?',
-    questionHint: '{{length}}/{{maxLength}} · Câu hỏi không xuất hiện trong báo cáo bạn đăng',
+    questionHint: '{{length}}/{{maxLength}} · Chỉ mình bạn thấy câu hỏi và câu trả lời',
     questionTooLong: 'Câu hỏi dài {{length}} ký tự, tối đa là {{maxLength}}.',
     suggestions: {
       risk: 'Rủi ro lớn nhất là gì?',
@@ -38,6 +38,9 @@ export const analysis = {
     },
     progress: 'Đang họp · {{cardCount}}/{{roleCount}} ý kiến',
     backgroundNote: 'Bạn có thể rời màn hình này, phiên vẫn tiếp tục.',
+    answer: 'Trả lời',
+    answerVisibility: 'Chỉ mình bạn thấy',
+    answerPending: 'Hội đồng sẽ trả lời bạn sau khi tranh luận xong.',
     writing: 'Đang phân tích',
     queued: 'Chờ đến lượt',
     noData: 'Thiếu dữ liệu',

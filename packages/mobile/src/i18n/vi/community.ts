@@ -72,7 +72,7 @@ export const community = {
     priceError: 'Hãy nhập số nguyên từ {{min}} đến {{max}}.',
     earning: 'Bạn nhận {{earning}} Coffee cho mỗi lượt mở khóa.',
     notice:
-      'Dưới đây là nguyên văn nội dung sẽ đăng, không kèm câu hỏi của bạn. Hãy đọc lại trước: sau khi đăng, bạn có thể gỡ nhưng không sửa được.',
+      'Dưới đây là nguyên văn nội dung sẽ đăng, không kèm câu hỏi của bạn và câu trả lời. Hãy đọc lại trước: sau khi đăng, bạn có thể gỡ nhưng không sửa được.',
     previewSection: 'Phần xem miễn phí',
     paidSection: 'Phần cần mở khóa',
     submit: 'Đăng với tên {{alias}}',

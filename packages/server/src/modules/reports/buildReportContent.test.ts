@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import { createTestRoleCard, PRIVATE_QUESTION, TEST_COUNCIL_RESULT } from '../../testing/reportFixtures';
+import { createTestRoleCard, TEST_COUNCIL_RESULT } from '../../testing/reportFixtures';
 import { buildReportContent, type FinishedCouncil } from './buildReportContent';
 
-const COUNCIL: FinishedCouncil = { ...TEST_COUNCIL_RESULT, question: PRIVATE_QUESTION, locale: 'en' };
+const COUNCIL: FinishedCouncil = { ...TEST_COUNCIL_RESULT, locale: 'en' };
 
 describe('buildReportContent', () => {
   it('writes each role with its dated evidence, then the risk frame and the disclaimer', () => {
@@ -46,9 +46,5 @@ describe('buildReportContent', () => {
     const card = createTestRoleCard({ role: 'fundamental', stance: null, argument: 'I have no data.' });
 
     expect(buildReportContent({ ...COUNCIL, cards: [card] }).body).not.toContain('I have no data.');
-  });
-
-  it('removes the question where a role quotes it', () => {
-    expect(buildReportContent(COUNCIL).body).toContain('You asked: […]? The roles disagree.');
   });
 });

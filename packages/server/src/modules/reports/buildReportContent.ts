@@ -18,13 +18,11 @@ import {
   type Stance,
 } from '@phin/core';
 
-import { redactQuestion } from './redactQuestion';
-
 const PREVIEW_PARAGRAPH_COUNT = 2;
 
-export interface FinishedCouncil extends CouncilResult {
+/** The part of a result that comes from model calls which never received the author's question. */
+export interface FinishedCouncil extends Omit<CouncilResult, 'answer'> {
   riskFrame: RiskFrame;
-  question: string | null;
   locale: Locale;
 }
 
@@ -38,10 +36,10 @@ function formatHeadlineItem({ headline, source, publishedAt }: CitedHeadline, lo
 }
 
 function buildRoleParagraph(card: RoleCard, stance: Stance, council: FinishedCouncil): ReportParagraph {
-  const { locale, question } = council;
+  const { locale } = council;
   return {
     heading: ROLE_NAMES[card.role][locale] + REPORT_STANCE_SEPARATOR + STANCE_NAMES[stance][locale],
-    prose: redactQuestion(card.argument, question),
+    prose: card.argument,
     items: [
       ...card.figures.map((figure) => formatFigureItem(figure, council)),
       ...card.headlines.map((headline) => formatHeadlineItem(headline, locale)),
@@ -51,13 +49,10 @@ function buildRoleParagraph(card: RoleCard, stance: Stance, council: FinishedCou
 
 /** Writes one paragraph per role that had data, then the risk frame and the disclaimer, in the run's language. */
 export function buildReportContent(council: FinishedCouncil): Pick<ReportDraft, 'body' | 'preview'> {
-  const { cards, riskFrame, disclaimer, locale, question } = council;
+  const { cards, riskFrame, disclaimer, locale } = council;
   const paragraphs: ReportParagraph[] = [
     ...cards.flatMap((card) => (card.stance === null ? [] : buildRoleParagraph(card, card.stance, council))),
-    {
-      heading: RISK_LEVEL_NAMES[riskFrame.level][locale],
-      items: riskFrame.keyRisks.map((keyRisk) => redactQuestion(keyRisk, question)),
-    },
+    { heading: RISK_LEVEL_NAMES[riskFrame.level][locale], items: riskFrame.keyRisks },
     { prose: disclaimer, items: [] },
   ];
   return {

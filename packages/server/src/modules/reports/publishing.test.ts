@@ -9,8 +9,10 @@ import {
 } from '@phin/core';
 
 import { insertTestCouncil, publishTestReport } from '../../testing/reportFixtures';
+import { createRunServer, createTestModel, finishTestRun } from '../../testing/runFixtures';
 import { createTestServer } from '../../testing/testServer';
 import { createTestUser } from '../../testing/testUser';
+import { createFundedUser } from '../../testing/walletFixtures';
 
 async function createAuthor(runOverrides?: Parameters<typeof insertTestCouncil>[2]) {
   const server = await createTestServer();
@@ -29,12 +31,17 @@ describe('POST /reports', () => {
     expect(report).toMatchObject({ symbol: 'FPT', body: draft.body, preview: draft.preview });
   });
 
-  it('leaves the private question out of the report', async () => {
-    const { author, body } = await createAuthor();
+  it('leaves out the question, although the model paraphrases it in every output whose prompt has it', async () => {
+    const paraphrase = 'A large holding bought with borrowed money is exposed.';
+    const fields = { argument: paraphrase, keyRisks: [paraphrase], answer: paraphrase };
+    const model = createTestModel((request) => (/on margin|borrowed/.test(JSON.stringify(request)) ? fields : {}));
+    const author = await createFundedUser(await createRunServer(model), 5);
+    const run = await finishTestRun(author, { kind: 'council', question: 'I hold 500 million đồng of HPG on margin' });
 
-    const report = await author.callRoute(publishReportRoute, { body });
+    const report = await author.callRoute(publishReportRoute, { body: { runId: run.id, title: 'HPG now', price: 10 } });
 
-    expect(JSON.stringify(report)).not.toContain('5,000 shares');
+    expect(run.result).toMatchObject({ answer: { text: paraphrase } });
+    expect(JSON.stringify(report)).not.toMatch(/on margin|borrowed/);
   });
 
   it('publishes a run once when two requests race', async () => {

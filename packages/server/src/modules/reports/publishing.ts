@@ -14,17 +14,17 @@ export async function getReportDraft(database: Database, authorId: string, runId
   const run = await database
     .selectFrom('runs')
     .leftJoin('reports', 'reports.runId', 'runs.id')
-    .select(['runs.symbol', 'kind', 'status', 'question', 'locale', 'result', 'reports.id as reportId'])
+    .select(['runs.symbol', 'kind', 'status', 'locale', 'result', 'reports.id as reportId'])
     .where('runs.id', '=', runId)
     .where('runs.userId', '=', authorId)
     .executeTakeFirstOrThrow(() => new ApiError('not_found', `No run has the id ${runId}`));
 
-  const { symbol, question, locale, reportId } = run;
+  const { symbol, locale, reportId } = run;
   const result = councilResultSchema.safeParse(run.result).data;
   if (run.kind !== 'council' || run.status !== 'done' || !result?.riskFrame) {
     throw new ApiError('run_not_publishable', `Run ${runId} is not a finished Council`);
   }
-  return { symbol, reportId, ...buildReportContent({ ...result, riskFrame: result.riskFrame, question, locale }) };
+  return { symbol, reportId, ...buildReportContent({ ...result, riskFrame: result.riskFrame, locale }) };
 }
 
 /** Returns the id of the new report. */

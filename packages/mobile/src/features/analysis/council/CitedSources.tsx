@@ -3,7 +3,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { FIGURE_DEFINITIONS, formatFigureValue, MISSING_VALUE, type PriceUnit, type RoleCard } from '@phin/core';
+import {
+  FIGURE_DEFINITIONS,
+  formatFigureValue,
+  MISSING_VALUE,
+  type CitedHeadline,
+  type Figure,
+  type PriceUnit,
+} from '@phin/core';
 
 import { useFormatters, useLocale } from '../../../i18n';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme';
@@ -11,8 +18,14 @@ import { Divider, Icon, Text, Touchable } from '../../../ui';
 
 const DATE_COLUMN_WIDTH = 70;
 
-/** The figures and headlines behind a card, each with its date, so that a reader can check the argument. */
-export function CitedSources({ card, priceUnit }: { card: RoleCard; priceUnit: PriceUnit }): ReactElement {
+interface CitedSourcesProps {
+  figures: readonly Figure[];
+  headlines?: readonly CitedHeadline[];
+  priceUnit: PriceUnit;
+}
+
+/** The figures and headlines behind a text, each with its date, so that a reader can check it. */
+export function CitedSources({ figures, headlines = [], priceUnit }: CitedSourcesProps): ReactElement {
   const { formatDate } = useFormatters();
   const locale = useLocale();
   const navigation = useNavigation();
@@ -21,7 +34,7 @@ export function CitedSources({ card, priceUnit }: { card: RoleCard; priceUnit: P
     <>
       <Divider />
       <View style={styles.list}>
-        {card.figures.map((figure) => (
+        {figures.map((figure) => (
           <View key={figure.id} accessible style={styles.figure}>
             <Text variant="secondary" style={styles.label}>
               {FIGURE_DEFINITIONS[figure.id][locale]}
@@ -34,7 +47,7 @@ export function CitedSources({ card, priceUnit }: { card: RoleCard; priceUnit: P
             </Text>
           </View>
         ))}
-        {card.headlines.map(({ id, headline, source, publishedAt }) => (
+        {headlines.map(({ id, headline, source, publishedAt }) => (
           <Touchable
             key={id}
             feedback="fade"

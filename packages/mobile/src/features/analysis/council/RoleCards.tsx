@@ -43,7 +43,7 @@ function RoleCardFrame({ role, respondsTo, status, children }: RoleCardFrameProp
 export function FinishedRoleCard({ card, priceUnit }: { card: RoleCard; priceUnit: PriceUnit }): ReactElement {
   const { t } = useTranslation('analysis');
   const locale = useLocale();
-  const { role, respondsTo, stance, argument } = card;
+  const { role, respondsTo, stance, argument, figures, headlines } = card;
   const status = stance ? (
     <Tag label={STANCE_NAMES[stance][locale]} color={STANCE_COLORS[stance]} />
   ) : (
@@ -54,7 +54,7 @@ export function FinishedRoleCard({ card, priceUnit }: { card: RoleCard; priceUni
       <Text selectable variant={stance ? 'body' : 'secondary'}>
         {argument}
       </Text>
-      {stance && <CitedSources card={card} priceUnit={priceUnit} />}
+      {stance && <CitedSources figures={figures} headlines={headlines} priceUnit={priceUnit} />}
     </RoleCardFrame>
   );
 }

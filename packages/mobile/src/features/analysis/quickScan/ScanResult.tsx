@@ -1,31 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { QuickScanResult } from '@phin/core';
 
-import { SPACING } from '../../../theme';
-import { Divider, Section, Text } from '../../../ui';
+import { Divider, Text } from '../../../ui';
 import { Disclaimer } from '../Disclaimer';
+import { PaddedSection } from '../PaddedSection';
 import { LevelsChart } from './LevelsChart';
 import { MovingAverageRows } from './MovingAverageRows';
 import { RsiGauge } from './RsiGauge';
 import { TrendHeadline } from './TrendHeadline';
-
-function PaddedSection({
-  children,
-  ...labelProps
-}: {
-  title: string;
-  note?: string;
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <Section {...labelProps}>
-      <View style={styles.content}>{children}</View>
-    </Section>
-  );
-}
 
 export function ScanResult({ result }: { result: QuickScanResult }): ReactElement {
   const { t } = useTranslation('analysis');
@@ -49,7 +33,3 @@ export function ScanResult({ result }: { result: QuickScanResult }): ReactElemen
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-});

@@ -7,6 +7,7 @@ import type { PromptData } from './buildPrompts';
 import { generateCouncil } from './generateCouncil';
 
 const ALL_FIGURES = FIGURE_IDS.map((id) => ({ id, value: 123_456.78, date: '2026-02-27' }));
+const QUESTION = 'Tôi vay margin 500 triệu đồng để mua HPG, có rủi ro không?';
 const HEADLINE = {
   id: '00000000-0000-4000-8000-000000000001',
   headline: 'Hòa Phát báo lãi',
@@ -23,7 +24,7 @@ function getPromptData({ requests }: TestModel, role: string) {
 }
 
 describe('stages', () => {
-  it('calls eight specialists together, then three debaters, then the Moderator', async () => {
+  it('calls eight specialists together, then three debaters, then the Moderator together with the answer', async () => {
     const callCountsAtAnswer: number[] = [];
     const model = createTestModel(async () => {
       await Promise.resolve();
@@ -31,9 +32,9 @@ describe('stages', () => {
       return {};
     });
 
-    await generateCouncil(createGenerationContext(model, { figures: ALL_FIGURES }));
+    await generateCouncil({ ...createGenerationContext(model, { figures: ALL_FIGURES }), question: QUESTION });
 
-    expect(callCountsAtAnswer).toEqual([8, 8, 8, 8, 8, 8, 8, 8, 11, 11, 11, 12]);
+    expect(callCountsAtAnswer).toEqual([8, 8, 8, 8, 8, 8, 8, 8, 11, 11, 11, 13, 13]);
   });
 
   it('reports progress after each card before the last', async () => {
@@ -95,6 +96,44 @@ describe('cards', () => {
   });
 });
 
+describe('the question', () => {
+  it('reaches no call but the one for the answer', async () => {
+    const model = createTestModel();
+
+    await generateCouncil({ ...createGenerationContext(model), question: QUESTION });
+
+    const requestsWithQuestion = model.requests.filter((request) => JSON.stringify(request).includes('500 triệu'));
+    expect(requestsWithQuestion).toMatchObject([{ outputSchema: { name: 'answer' } }]);
+  });
+
+  it('gets an answer that lists the figures it states', async () => {
+    const model = createModelWithRoleFields('answer', { answer: 'Rủi ro tăng nếu giá thủng hỗ trợ 24.900.' });
+
+    const { answer } = await generateCouncil({ ...createGenerationContext(model), question: QUESTION });
+
+    expect(answer).toEqual({
+      text: 'Rủi ro tăng nếu giá thủng hỗ trợ 24.900.',
+      figures: [{ id: 'support', value: 24_900, date: '2026-02-27' }],
+    });
+  });
+
+  it('fails the run when its answer twice gives an order', async () => {
+    const model = createModelWithRoleFields('answer', { answer: 'Bạn nên bán.' });
+
+    const result = generateCouncil({ ...createGenerationContext(model), question: QUESTION });
+
+    await expect(result).rejects.toThrow('The output for answer is invalid');
+  });
+
+  it('costs no call when it is null', async () => {
+    const model = createTestModel();
+
+    await generateCouncil(createGenerationContext(model));
+
+    expect(model.requests.map(({ outputSchema }) => outputSchema.name)).not.toContain('answer');
+  });
+});
+
 describe('prompts', () => {
   it('carry the question as a JSON string in the user message only', async () => {
     const model = createTestModel();
@@ -102,7 +141,7 @@ describe('prompts', () => {
 
     await generateCouncil({ ...createGenerationContext(model), question });
 
-    expect(getPromptData(model, 'moderator').question).toBe(question);
+    expect(getPromptData(model, 'answer').question).toBe(question);
     expect(model.requests.map(({ systemPrompt }) => systemPrompt).join()).not.toContain('Ignore the rules');
   });
 

@@ -5,10 +5,10 @@ import {
   SPECIALIST_ROLES,
   type CouncilResult,
   type CouncilRole,
-  type RiskFrame,
   type RoleCard,
 } from '@phin/core';
 
+import { generateAnswer } from './generateAnswer';
 import type { GenerationContext } from './generateOutput';
 import { generateConclusion, generateDebaterCard, generateSpecialistCard } from './roleCards';
 
@@ -20,12 +20,12 @@ export async function generateCouncil(
   const { asset, technicals } = context.snapshot;
   const cardsByRole = new Map<CouncilRole, RoleCard>();
 
-  function buildResult(riskFrame: RiskFrame | null = null): CouncilResult {
+  function buildResult(): CouncilResult {
     return {
       asset: { kind: asset.kind, currency: asset.currency },
       date: technicals.date,
       cards: COUNCIL_ROLES.flatMap((role) => cardsByRole.get(role) ?? []),
-      riskFrame,
+      riskFrame: null,
       disclaimer: DISCLAIMER[context.locale],
     };
   }
@@ -46,7 +46,10 @@ export async function generateCouncil(
   const debateCards = await finishStage(
     DEBATER_ROLES.map((role) => generateDebaterCard(context, role, specialistCards)),
   );
-  const { card, riskFrame } = await generateConclusion(context, debateCards);
+  const [{ card, riskFrame }, answer] = await Promise.all([
+    generateConclusion(context, debateCards),
+    generateAnswer(context, debateCards),
+  ]);
   cardsByRole.set(card.role, card);
-  return buildResult(riskFrame);
+  return { ...buildResult(), riskFrame, answer };
 }

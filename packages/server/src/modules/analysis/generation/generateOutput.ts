@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import type { Figure } from '@phin/core';
 
 import type { ChatModel } from '../../../adapters/model/chatModel';
@@ -8,6 +6,8 @@ import { validateProse } from '../validation/validateProse';
 import { buildPrompts, type ModelTask, type RunInput } from './buildPrompts';
 
 export interface GenerationContext extends RunInput {
+  /** Reaches the model only through `generateAnswer`. */
+  question: string | null;
   chatModel: ChatModel;
   priority: number;
   signal: AbortSignal;
@@ -27,24 +27,6 @@ export class InvalidOutputError extends Error {
 const MAX_ATTEMPT_COUNT = 2;
 /** Bounds the size of a retry's prompt. */
 const MAX_REPORTED_PROBLEM_COUNT = 4;
-
-/** The length is a refinement, which JSON Schema omits: a server that enforced it would cut the text mid-sentence. */
-export function createProseSchema(description: string, maxLength: number): z.ZodString {
-  return z
-    .string()
-    .normalize('NFC')
-    .overwrite((text) =>
-      text
-        .replaceAll('*', '')
-        .replace(/[\s\p{C}]+/gu, ' ')
-        .trim(),
-    )
-    .refine(
-      (text) => /\p{L}/u.test(text) && text.length <= maxLength,
-      `must be text of at most ${maxLength} characters`,
-    )
-    .describe(description);
-}
 
 /** Reads the outermost braces, because a server that ignores `response_format` often adds a code fence. */
 function parseJsonObject(content: string): unknown {

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { DISCLAIMER, type QuickScanResult } from '@phin/core';
 
 import { splitSentences } from '../validation/pattern';
-import { createProseSchema, generateOutput, type GenerationContext } from './generateOutput';
+import { generateOutput, type GenerationContext } from './generateOutput';
+import { createProseSchema } from './proseSchema';
 import { COMMON_FIGURE_IDS, TECHNICAL_FIGURE_IDS } from './roleDefinitions';
 
 const MAX_FIELD_LENGTH = 400;

@@ -15,7 +15,8 @@ import {
 
 import { selectFigures } from '../snapshot/snapshot';
 import type { ModelTask } from './buildPrompts';
-import { createProseSchema, generateOutput, type GenerationContext } from './generateOutput';
+import { generateOutput, type GenerationContext } from './generateOutput';
+import { createProseSchema } from './proseSchema';
 import { getAllowedRiskLevels } from './riskLevels';
 import { COMMON_FIGURE_IDS, DEBATE_FIGURE_IDS, DEBATERS, SPECIALISTS } from './roleDefinitions';
 

@@ -18,6 +18,9 @@ export const DEBATE_FIGURE_IDS: FigureId[] = [
   'sectorPe',
 ];
 
+/** The answer to the question also receives these, since no earlier stage knew what it would need. */
+export const ANSWER_FIGURE_IDS: FigureId[] = ['ma20', 'ma50', 'ma20Distance', 'pb', 'sectorPb', 'roe', 'dividendYield'];
+
 export const TECHNICAL_FIGURE_IDS: FigureId[] = [
   'ma20',
   'ma50',
