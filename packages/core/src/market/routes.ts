@@ -25,6 +25,7 @@ const candlePageSchema = z.object({
   c: columnSchema,
   v: columnSchema,
   historyVersion: z.int().describe('Rises when stored history is rewritten, which invalidates cached pages'),
+  adjustmentFactor: z.number().describe('The product of the ratios by which splits and dividends rescaled history'),
   hasMore: z
     .boolean()
     .describe(

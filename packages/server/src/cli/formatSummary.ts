@@ -1,6 +1,6 @@
 import { formatNumber } from '@phin/core';
 
-import type { AssetImportSummary, ImportSummary } from '../modules/imports';
+import type { AssetImportSummary, CandleImportSummary, ImportSummary } from '../modules/imports';
 import { quoteText } from '../modules/imports/ImportError';
 
 export type SummaryLine = [label: string, value: string];
@@ -20,8 +20,10 @@ export function describePriceUnit({ format }: ImportSummary): SummaryLine[] {
   return [['Stock price unit', format.priceUnit]];
 }
 
-export function describeCandleFormat(summary: ImportSummary): SummaryLine[] {
-  return [['Timeframe', summary.format.timeframe], ...describePriceUnit(summary)];
+export function describeCandles(summary: CandleImportSummary): SummaryLine[] {
+  const lines: SummaryLine[] = [['Timeframe', summary.format.timeframe], ...describePriceUnit(summary)];
+  if (summary.adjustedCount > 0) lines.push(['Symbols rescaled', formatCount(summary.adjustedCount)]);
+  return lines;
 }
 
 function describeOmissions(summary: ImportSummary): SummaryLine[] {

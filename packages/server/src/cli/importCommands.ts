@@ -16,13 +16,7 @@ import {
 } from '../modules/imports';
 import { DECIMAL_MARKS } from '../modules/imports/format/parseNumber';
 import { STOCK_PRICE_UNITS } from '../modules/imports/format/PriceUnitDetector';
-import {
-  describeCandleFormat,
-  describeListing,
-  describePriceUnit,
-  formatSummary,
-  type SummaryLine,
-} from './formatSummary';
+import { describeCandles, describeListing, describePriceUnit, formatSummary, type SummaryLine } from './formatSummary';
 import { runWithProgressBar } from './progressBar';
 import { runWithDatabase } from './runWithDatabase';
 
@@ -63,7 +57,7 @@ export function addImportCommands(program: Command): void {
   addImportCommand(program, 'import-assets', importAssets, describeListing)
     .description('add or update stocks, indices, coins and commodities')
     .option('--delist-missing', 'delist every asset that the file does not list');
-  addImportCommand(program, 'import-candles', importCandles, describeCandleFormat)
+  addImportCommand(program, 'import-candles', importCandles, describeCandles)
     .description('add or correct daily or minute candles')
     .option('--symbol <symbol>', 'the asset of a file without a symbol column, or the only one to import')
     .addOption(priceUnitOption)

@@ -14,6 +14,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       sector_en text,
       shares_outstanding bigint,
       history_version integer NOT NULL DEFAULT 1,
+      adjustment_factor double precision NOT NULL DEFAULT 1,
       delisted_at timestamptz,
       updated_at timestamptz NOT NULL DEFAULT now()
     );

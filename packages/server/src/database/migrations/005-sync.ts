@@ -28,12 +28,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       sequence_number bigint GENERATED ALWAYS AS IDENTITY,
       type text NOT NULL,
       points jsonb NOT NULL,
+      adjustment_factor double precision NOT NULL,
       text text,
       color text NOT NULL,
       updated_at timestamptz NOT NULL,
       deleted_at timestamptz,
       PRIMARY KEY (user_id, symbol, id)
     );
-    CREATE INDEX drawings_symbol_index ON drawings (symbol, user_id) WHERE deleted_at IS NULL;
   `.execute(database);
 }

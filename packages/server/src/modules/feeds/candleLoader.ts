@@ -5,9 +5,9 @@ import { getStoredTimeframe, type Asset } from '@phin/core';
 import { FeedRefusalError, type MarketFeed } from '../../adapters/market/marketFeed';
 import type { ServerContext } from '../../context';
 import type { CandleLoader } from '../market/marketService';
-import { readCandleHistory, type CandleHistory, type CandleQuery } from '../market/storedCandles';
+import { readCandleHistory, type CandleHistory, type CandleQuery, type Series } from '../market/storedCandles';
 import { getIdleStartTime } from './feedSchedule';
-import { readFetchedRange, type Series } from './historyStore';
+import { readFetchedRange } from './historyStore';
 import type { HistorySync } from './historySync';
 import { reportOpenSymbols } from './symbolDemand';
 

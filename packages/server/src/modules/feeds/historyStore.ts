@@ -1,19 +1,13 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 
-import { convertToColumns, type Candle, type StoredTimeframe } from '@phin/core';
+import { convertToColumns, type Candle } from '@phin/core';
 
-import type { FeedAsset } from '../../adapters/market/marketFeed';
 import { publishEvent } from '../../background/eventBus';
 import type { Database } from '../../database/connection';
 import { candlesChangedEvent } from '../market/events';
-import { readCandleRows } from '../market/storedCandles';
-import { rescaleDrawings } from '../sync/drawings';
-import { findPriceAdjustment, isHistoryRewritten, type PriceAdjustment } from './historyComparison';
-
-export interface Series {
-  asset: FeedAsset;
-  timeframe: StoredTimeframe;
-}
+import { findPriceAdjustment, isHistoryRewritten, isUnitMismatch } from '../market/historyComparison';
+import { applyPriceAdjustment } from '../market/priceAdjustment';
+import { readCandleRows, type Series } from '../market/storedCandles';
 
 /** The series holds every candle that the feed had from `startTime` on, as of `fetchTime`. */
 export interface FetchedRange {
@@ -65,21 +59,6 @@ async function saveHistory(transaction: Database, { asset, timeframe, candles, r
   if (numAffectedRows) await publishEvent(transaction, candlesChangedEvent, { symbol });
 }
 
-async function rescaleCandles(transaction: Database, series: Series, adjustment: PriceAdjustment): Promise<void> {
-  const { ratio, endTime = Number.MAX_SAFE_INTEGER } = adjustment;
-  function scalePrice(column: keyof Candle): RawBuilder<number> {
-    const price = sql<number>`${sql.ref(column)} * ${ratio}`;
-    return series.asset.kind === 'stock' ? sql`greatest(round(${price}), 1)` : price;
-  }
-  await transaction
-    .updateTable('candles')
-    .set({ o: scalePrice('o'), h: scalePrice('h'), l: scalePrice('l'), c: scalePrice('c') })
-    .where('symbol', '=', series.asset.symbol)
-    .where('timeframe', '=', series.timeframe)
-    .where('t', '<', endTime)
-    .execute();
-}
-
 /** Stores part of a series. Stores nothing and returns false when the feed has rewritten candles that were final. */
 export function mergeHistory(database: Database, history: FetchedHistory): Promise<boolean> {
   return database.transaction().execute(async (transaction) => {
@@ -94,16 +73,22 @@ export function rewriteHistory(database: Database, history: FetchedHistory): Pro
   const { asset, timeframe, candles } = history;
   const startTime = candles[0]?.t ?? 0;
   return database.transaction().execute(async (transaction) => {
+    // Waits for an import that is rewriting the same history.
+    await transaction
+      .selectFrom('assets')
+      .select('symbol')
+      .where('symbol', '=', asset.symbol)
+      .forNoKeyUpdate()
+      .execute();
     const storedCandles = await lockFinalCandles(transaction, history);
     if (!isHistoryRewritten(storedCandles, candles)) return saveHistory(transaction, history);
 
     const adjustment = findPriceAdjustment(storedCandles, candles, asset.kind);
-    if (adjustment) await rescaleCandles(transaction, history, { ...adjustment, endTime: startTime });
-    // One corporate action shows in both timeframes, so only the daily series rescales what lies outside itself.
-    if (adjustment && timeframe === '1D') {
-      await rescaleCandles(transaction, { asset, timeframe: '1m' }, adjustment);
-      await rescaleDrawings(transaction, asset.symbol, adjustment.ratio);
+    if (adjustment && isUnitMismatch(adjustment, asset.kind)) {
+      const ratio = adjustment.ratio.toPrecision(2);
+      throw new Error(`The feed's prices are ${ratio} times the stored ones; check priceMultiplier`);
     }
+    if (adjustment) await applyPriceAdjustment(transaction, history, adjustment, sql`t < ${startTime}`);
 
     await transaction
       .deleteFrom('candles')

@@ -4,9 +4,9 @@ import { getBucketEnd, getBucketStart, type Candle } from '@phin/core';
 
 import type { FeedAsset, MarketFeed, RequestPriority } from '../../adapters/market/marketFeed';
 import type { ServerContext } from '../../context';
-import { readCandleRows } from '../market/storedCandles';
+import { readCandleRows, type Series } from '../market/storedCandles';
 import { isCandleFinal } from './feedSchedule';
-import { mergeHistory, readFetchedRange, rewriteHistory, type FetchedRange, type Series } from './historyStore';
+import { mergeHistory, readFetchedRange, rewriteHistory, type FetchedRange } from './historyStore';
 
 const EARLIEST_DAILY_TIME = Date.UTC(1990, 0, 1);
 

@@ -2,7 +2,7 @@ export { importDirectory } from './importDirectory';
 export type { ImportOptions, ImportProgress, ImportSummary, SkipReason } from './importer';
 export { ImportError } from './ImportError';
 export { importAssets, type AssetImportSummary } from './importers/importAssets';
-export { importCandles } from './importers/importCandles';
+export { importCandles, type CandleImportSummary } from './importers/importCandles';
 export { importForeignFlow } from './importers/importForeignFlow';
 export { importFundamentals } from './importers/importFundamentals';
 export { importFundHoldings } from './importers/importFundHoldings';

@@ -48,6 +48,7 @@ describe('GET /candles', () => {
       c: [1_119, 1_120],
       v: [1_000_000, 1_000_000],
       historyVersion: 1,
+      adjustmentFactor: 1,
       hasMore: true,
     });
   });

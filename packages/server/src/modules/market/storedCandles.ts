@@ -13,6 +13,11 @@ import {
 
 import type { Database } from '../../database/connection';
 
+export interface Series {
+  asset: Pick<Asset, 'symbol' | 'kind'>;
+  timeframe: StoredTimeframe;
+}
+
 export interface CandleQuery {
   timeframe: Timeframe;
   limit: number;
@@ -25,6 +30,7 @@ export interface CandleHistory {
   candles: Candle[];
   hasMore: boolean;
   historyVersion: number;
+  adjustmentFactor: number;
 }
 
 export interface CandleRowQuery {
@@ -74,13 +80,18 @@ async function readBuckets(database: Database, asset: Asset, query: CandleQuery)
   }
 }
 
-export async function readCandleHistory(database: Database, asset: Asset, query: CandleQuery): Promise<CandleHistory> {
-  // Read first: a rewrite between the two reads then leaves an old version, which the next response supersedes.
-  const { historyVersion } = await database
-    .selectFrom('assets')
-    .select('historyVersion')
-    .where('symbol', '=', asset.symbol)
-    .executeTakeFirstOrThrow();
-  const buckets = await readBuckets(database, asset, query);
-  return { candles: buckets.slice(-query.limit), hasMore: buckets.length > query.limit, historyVersion };
+/** Reads from one snapshot, so that `historyVersion` and `adjustmentFactor` describe exactly these candles. */
+export function readCandleHistory(database: Database, asset: Asset, query: CandleQuery): Promise<CandleHistory> {
+  return database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (transaction) => {
+      const version = await transaction
+        .selectFrom('assets')
+        .select(['historyVersion', 'adjustmentFactor'])
+        .where('symbol', '=', asset.symbol)
+        .executeTakeFirstOrThrow();
+      const buckets = await readBuckets(transaction, asset, query);
+      return { candles: buckets.slice(-query.limit), hasMore: buckets.length > query.limit, ...version };
+    });
 }

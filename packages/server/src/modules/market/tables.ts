@@ -17,6 +17,8 @@ export interface MarketTables {
     sectorEn: string | null;
     sharesOutstanding: number | null;
     historyVersion: Generated<number>;
+    /** The product of the ratios of every price adjustment so far. */
+    adjustmentFactor: Generated<number>;
     delistedAt: Date | null;
     updatedAt: Generated<Date>;
   };

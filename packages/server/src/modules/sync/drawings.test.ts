@@ -2,10 +2,10 @@ import { describe, expect, it } from 'vitest';
 
 import { listDrawingsRoute, putDrawingsRoute, type Drawing } from '@phin/core';
 
+import { insertTestAssets } from '../../testing/marketFixtures';
 import { createTestDrawing } from '../../testing/syncFixtures';
 import { createTestServer } from '../../testing/testServer';
 import { createTestUser, type TestUser } from '../../testing/testUser';
-import { rescaleDrawings } from './drawings';
 
 const TREND_LINE = createTestDrawing({ id: 'trend-line' });
 
@@ -31,7 +31,7 @@ describe('PUT /drawings/:symbol', () => {
 
     const { user } = await createUserWithDrawings([drawing]);
 
-    expect(await listDrawings(user)).toEqual([{ ...drawing, userId: user.id, symbol: 'VNM' }]);
+    expect(await listDrawings(user)).toEqual([{ ...drawing, userId: user.id, symbol: 'VNM', adjustmentFactor: 1 }]);
   });
 
   it('keeps the drawings of two devices in creation order', async () => {
@@ -83,18 +83,34 @@ describe('PUT /drawings/:symbol', () => {
   });
 });
 
-describe('rescaleDrawings', () => {
+describe('a line from 60,000 to 64,000 after a two-for-one split', () => {
+  async function createUserBeforeSplit(drawings: Drawing[], splitSymbol = 'VNM') {
+    const { user, server } = await createUserWithDrawings(drawings);
+    await insertTestAssets(server.context.database, [{ symbol: splitSymbol, adjustmentFactor: 0.5 }]);
+    return user;
+  }
+
+  async function listPrices(user: TestUser) {
+    return (await listDrawings(user)).flatMap(({ points }) => points.map(({ price }) => price));
+  }
+
+  it('is halved when it was stored before the split', async () => {
+    expect(await listPrices(await createUserBeforeSplit([TREND_LINE]))).toEqual([30_000, 32_000]);
+  });
+
+  it('is unchanged when another symbol was split', async () => {
+    expect(await listPrices(await createUserBeforeSplit([TREND_LINE], 'FPT'))).toEqual([60_000, 64_000]);
+  });
+
   it.each([
-    ['VNM', [30_000, 32_000]],
-    ['FPT', [60_000, 64_000]],
-  ])('halving %s leaves a VNM drawing at %j', async (symbol, expectedPrices) => {
-    const { user, server } = await createUserWithDrawings([TREND_LINE]);
+    [1, [30_000, 32_000]],
+    [0.5, [60_000, 64_000]],
+    [undefined, [60_000, 64_000]],
+  ])('uploaded with adjustmentFactor %s is returned at %j', async (adjustmentFactor, expectedPrices) => {
+    const user = await createUserBeforeSplit([TREND_LINE]);
 
-    await rescaleDrawings(server.context.database, symbol, 0.5);
+    await putDrawings(user, [{ ...TREND_LINE, adjustmentFactor }]);
 
-    expect((await listDrawings(user))[0]?.points).toEqual([
-      { t: '2026-02-02T00:00:00.000Z', price: expectedPrices[0] },
-      { t: '2026-02-27T00:00:00.000Z', price: expectedPrices[1] },
-    ]);
+    expect(await listPrices(user)).toEqual(expectedPrices);
   });
 });

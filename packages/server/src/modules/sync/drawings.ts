@@ -1,15 +1,16 @@
 import { sql } from 'kysely';
 
-import { MAX_DRAWING_COUNT, type Drawing } from '@phin/core';
+import { MAX_DRAWING_COUNT, rescaleDrawing, type Drawing } from '@phin/core';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/ApiError';
 import { lockActiveUser } from '../accounts/users';
+import { readAdjustmentFactor } from '../market/priceAdjustment';
 import type { ChartKey } from './tables';
 import { convertToVersionColumns, convertToVersionFields, planMerge } from './versioning';
 
-/** Returns a chart's drawings in creation order, and the tombstones whose id is in `tombstoneIds`. */
+/** Returns a chart's drawings in creation order, at adjusted prices, and the tombstones whose id is in `tombstoneIds`. */
 export async function listDrawings(
   database: Database,
   { userId, symbol }: ChartKey,
@@ -17,13 +18,16 @@ export async function listDrawings(
 ): Promise<(Drawing & ChartKey)[]> {
   const rows = await database
     .selectFrom('drawings')
-    .select(['userId', 'symbol', 'id', 'type', 'points', 'text', 'color', 'updatedAt', 'deletedAt'])
+    .select(['userId', 'symbol', 'id', 'type', 'points', 'adjustmentFactor', 'text', 'color', 'updatedAt', 'deletedAt'])
     .where('userId', '=', userId)
     .where('symbol', '=', symbol)
     .where(sql<boolean>`(deleted_at IS NULL OR id = ANY(${tombstoneIds}))`)
     .orderBy('sequenceNumber')
     .execute();
-  return rows.map((row) => ({ ...row, ...convertToVersionFields(row), text: row.text ?? undefined }));
+  const adjustmentFactor = await readAdjustmentFactor(database, symbol);
+  return rows.map((row) =>
+    rescaleDrawing({ ...row, ...convertToVersionFields(row), text: row.text ?? undefined }, adjustmentFactor),
+  );
 }
 
 /** Applies every winning drawing of `drawings`, or none when the result would exceed `MAX_DRAWING_COUNT`. */
@@ -43,11 +47,13 @@ export function mergeDrawings(
     }
 
     const time = clock.getTime();
+    const currentFactor = await readAdjustmentFactor(transaction, chartKey.symbol);
     const rows = acceptedRecords.map((drawing) => ({
       ...drawing,
       ...convertToVersionColumns(drawing, time),
       ...chartKey,
       points: JSON.stringify(drawing.points),
+      adjustmentFactor: drawing.adjustmentFactor ?? currentFactor,
     }));
     await transaction
       .insertInto('drawings')
@@ -56,6 +62,7 @@ export function mergeDrawings(
         conflict.columns(['userId', 'symbol', 'id']).doUpdateSet((builder) => ({
           type: builder.ref('excluded.type'),
           points: builder.ref('excluded.points'),
+          adjustmentFactor: builder.ref('excluded.adjustmentFactor'),
           text: builder.ref('excluded.text'),
           color: builder.ref('excluded.color'),
           updatedAt: builder.ref('excluded.updatedAt'),
@@ -65,18 +72,4 @@ export function mergeDrawings(
       .execute();
     return listDrawings(transaction, chartKey, ids);
   });
-}
-
-/**
- * Multiplies the prices of every user's drawings on `symbol` by `ratio`, after its history was adjusted.
- * `updatedAt` does not change, so an edit or deletion that a device has queued still applies.
- */
-export async function rescaleDrawings(transaction: Database, symbol: string, ratio: number): Promise<void> {
-  await sql`
-    UPDATE drawings SET points = (
-      SELECT jsonb_agg(jsonb_set(point, '{price}', to_jsonb((point->'price')::float8 * ${ratio})) ORDER BY index)
-      FROM jsonb_array_elements(points) WITH ORDINALITY AS elements (point, index)
-    )
-    WHERE symbol = ${symbol} AND deleted_at IS NULL
-  `.execute(transaction);
 }

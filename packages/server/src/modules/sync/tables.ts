@@ -25,6 +25,8 @@ export interface SyncTables {
       sequenceNumber: GeneratedAlways<number>;
       type: DrawingType;
       points: JSONColumnType<DrawingPoint[]>;
+      /** The asset's factor that `points` refer to. They are converted to the current one when read. */
+      adjustmentFactor: number;
       text: string | null;
       color: string;
     };

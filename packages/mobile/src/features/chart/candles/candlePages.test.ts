@@ -5,7 +5,7 @@ import type { CandlePage } from '@phin/core';
 import { appendNewestPage, calculatePageSize, prependOlderPage } from './candlePages';
 
 function createPage(t: number[], c: number[], overrides: Partial<CandlePage> = {}): CandlePage {
-  return { t, o: c, h: c, l: c, c, v: c, historyVersion: 1, hasMore: true, ...overrides };
+  return { t, o: c, h: c, l: c, c, v: c, historyVersion: 1, adjustmentFactor: 1, hasMore: true, ...overrides };
 }
 
 const cached = createPage([3, 4, 5], [30, 40, 50]);

@@ -20,6 +20,7 @@ function joinPages(older: CandlePage, newer: CandlePage): CandlePage {
     c: joinColumn('c'),
     v: joinColumn('v'),
     historyVersion: newer.historyVersion,
+    adjustmentFactor: newer.adjustmentFactor,
     hasMore: older.hasMore,
   };
 }

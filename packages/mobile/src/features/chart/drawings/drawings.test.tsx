@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { DrawingType } from '@phin/core';
+import { getCandlesRoute, type DrawingType } from '@phin/core';
 
-import { pressButton, renderLoadedChart } from '../testing/renderChartScreen';
+import { stubRoute, type RenderResult } from '../../../testing';
+import { createCandlePage, pressButton, renderLoadedChart } from '../testing/renderChartScreen';
 import { getPlotProps } from '../testing/StubCandleChart';
 
 const point = { t: '2026-02-27T00:00:00.000Z', price: 100_000 };
@@ -15,8 +16,10 @@ function typeNote(text: string) {
   fireEvent.changeText(screen.getByLabelText('Text'), text);
 }
 
+let app: RenderResult;
+
 beforeEach(async () => {
-  await renderLoadedChart('FPT');
+  app = await renderLoadedChart('FPT');
 });
 
 describe('the tool rail', () => {
@@ -146,5 +149,59 @@ describe('undo and redo', () => {
     await pressButton('VCB');
 
     expect(await screen.findByRole('button', { name: 'Undo' })).toBeDisabled();
+  });
+});
+
+describe('a two-for-one split', () => {
+  const splitStub = stubRoute(
+    getCandlesRoute,
+    createCandlePage({ '2026-02-27': 50_000 }, { historyVersion: 2, adjustmentFactor: 0.5 }),
+  );
+
+  function waitForSplitCandles() {
+    return waitFor(() => expect(getPlotProps().series.candles.c).toEqual([50_000]));
+  }
+
+  async function loadSplitCandles() {
+    app.server.addStubs(splitStub);
+    await act(() => app.runtime.queryClient.invalidateQueries());
+    await waitForSplitCandles();
+  }
+
+  it("halves a guest's drawing", async () => {
+    createDrawing('hline');
+
+    await loadSplitCandles();
+
+    expect(getPlotProps().drawings).toMatchObject([{ points: [{ price: 50_000 }] }]);
+  });
+
+  it('halves a drawing that was stored before a restart', async () => {
+    createDrawing('hline');
+    await loadSplitCandles();
+    screen.unmount();
+
+    await renderLoadedChart('FPT', { services: app.services, stubs: [splitStub] });
+    await waitForSplitCandles();
+
+    expect(getPlotProps().drawings).toMatchObject([{ points: [{ price: 50_000 }] }]);
+  });
+
+  it('does not change a drawing that is made after it', async () => {
+    await loadSplitCandles();
+
+    createDrawing('hline');
+
+    expect(getPlotProps().drawings).toMatchObject([{ points: [{ price: 100_000 }] }]);
+  });
+
+  it('halves a drawing that Undo restores', async () => {
+    createDrawing('hline');
+    await pressButton('Delete drawing');
+    await loadSplitCandles();
+
+    await pressButton('Undo');
+
+    expect(getPlotProps().drawings).toMatchObject([{ points: [{ price: 50_000 }] }]);
   });
 });

@@ -5,6 +5,7 @@ import type { Drawing, DrawingPoint, DrawingType } from '@phin/core';
 
 import { useRuntime } from '../../../runtime';
 import { DRAWING_COLORS } from './drawingColors';
+import { usePlottedAdjustmentFactor } from './useRescaledDrawings';
 import { useUndoableDrawings, type UndoableDrawings } from './useUndoableDrawings';
 
 export interface DrawingEditor extends Omit<UndoableDrawings, 'applyEdit'> {
@@ -28,7 +29,8 @@ export interface DrawingEditor extends Omit<UndoableDrawings, 'applyEdit'> {
 
 export function useDrawingEditor(symbol: string): DrawingEditor {
   const { clock, services } = useRuntime();
-  const { applyEdit, ...undoable } = useUndoableDrawings(symbol);
+  const adjustmentFactor = usePlottedAdjustmentFactor(symbol);
+  const { applyEdit, ...undoable } = useUndoableDrawings(symbol, adjustmentFactor);
   const [isRailOpen, setIsRailOpen] = useState(false);
   const [activeTool, setActiveTool] = useState<DrawingType | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -59,7 +61,7 @@ export function useDrawingEditor(symbol: string): DrawingEditor {
     selectDrawing: setSelectedId,
     createDrawing(type, points) {
       const updatedAt = new Date(clock.getTime()).toISOString();
-      const drawing = { id: createUuid(), type, points, color: nextColor, updatedAt };
+      const drawing = { id: createUuid(), type, points, adjustmentFactor, color: nextColor, updatedAt };
       services.haptics.trigger('selection');
       setActiveTool(null);
       if (type === 'text') setTextDraft(drawing);

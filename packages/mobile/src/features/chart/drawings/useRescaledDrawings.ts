@@ -1,21 +1,19 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { atom, useAtomValue, useSetAtom } from 'jotai';
+import { useLayoutEffect } from 'react';
 
-import { createDrawingCollection } from '../../../sync/collections';
-import { createCollectionQueryKey } from '../../../sync/syncedCollection';
-import { useUserId } from '../../account/session';
 import type { CandleHistory } from '../candles/candleQueries';
 
-/** Reloads a symbol's drawings when its history is rewritten, because the server rescales them by the same ratio. */
-export function useRescaledDrawings({ symbol, historyVersion }: CandleHistory): void {
-  const queryClient = useQueryClient();
-  const userId = useUserId();
-  const previousHistory = useRef({ symbol, historyVersion });
+const plottedFactorsAtom = atom<Partial<Record<string, number>>>({});
 
-  useEffect(() => {
-    const previous = previousHistory.current;
-    previousHistory.current = { symbol, historyVersion };
-    if (previous.symbol !== symbol || previous.historyVersion === historyVersion) return;
-    void queryClient.invalidateQueries({ queryKey: createCollectionQueryKey(userId, createDrawingCollection(symbol)) });
-  }, [queryClient, userId, symbol, historyVersion]);
+/** Makes a symbol's drawings follow its plotted candles, which can be cached ones from before a split. */
+export function useRescaledDrawings({ symbol, adjustmentFactor }: CandleHistory): void {
+  const setPlottedFactors = useSetAtom(plottedFactorsAtom);
+  useLayoutEffect(() => {
+    setPlottedFactors((factors) => ({ ...factors, [symbol]: adjustmentFactor }));
+  }, [setPlottedFactors, symbol, adjustmentFactor]);
+}
+
+/** The `adjustmentFactor` of the candles of `symbol` that were last passed to `useRescaledDrawings`. */
+export function usePlottedAdjustmentFactor(symbol: string): number {
+  return useAtomValue(plottedFactorsAtom)[symbol] ?? 1;
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import {
   EMPTY_EDIT_HISTORY,
@@ -10,7 +10,7 @@ import {
   type EditHistory,
   type HistoryStep,
 } from '@phin/chart';
-import type { Drawing } from '@phin/core';
+import { rescaleDrawing, type Drawing } from '@phin/core';
 
 import { useDrawings } from '../../../sync/useDrawings';
 
@@ -23,9 +23,13 @@ export interface UndoableDrawings {
   redo: () => void;
 }
 
-/** A symbol's saved drawings, with an undo history that lasts while the screen is open. */
-export function useUndoableDrawings(symbol: string): UndoableDrawings {
-  const { drawings, saveDrawings, deleteDrawings } = useDrawings(symbol);
+/** A symbol's saved drawings at `adjustmentFactor`, with an undo history that lasts while the screen is open. */
+export function useUndoableDrawings(symbol: string, adjustmentFactor: number): UndoableDrawings {
+  const { drawings: savedDrawings, saveDrawings, deleteDrawings } = useDrawings(symbol);
+  const drawings = useMemo(
+    () => savedDrawings.map((drawing) => rescaleDrawing(drawing, adjustmentFactor)),
+    [savedDrawings, adjustmentFactor],
+  );
   const [historyBySymbol, setHistoryBySymbol] = useState<Record<string, EditHistory>>({});
   const history = historyBySymbol[symbol] ?? EMPTY_EDIT_HISTORY;
 

@@ -14,7 +14,18 @@ jest.mock('@phin/chart', () => ({
 export function createCandlePage(closeByDate: Record<string, number>, fields: Partial<CandlePage> = {}): CandlePage {
   const t = Object.keys(closeByDate).map((date) => Date.parse(date));
   const c = Object.values(closeByDate);
-  return { t, o: c, h: c, l: c, c, v: c.map(() => 1_000), historyVersion: 1, hasMore: false, ...fields };
+  return {
+    t,
+    o: c,
+    h: c,
+    l: c,
+    c,
+    v: c.map(() => 1_000),
+    historyVersion: 1,
+    adjustmentFactor: 1,
+    hasMore: false,
+    ...fields,
+  };
 }
 
 /** Every series has the same two candles, unless `options.stubs` replaces them. */

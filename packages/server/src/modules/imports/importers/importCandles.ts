@@ -7,11 +7,17 @@ import type { Importer, ImportOptions, ImportSummary, SkipReason } from '../impo
 import { ImportError, quoteText } from '../ImportError';
 import { runImport, type ImportConnection } from '../runImport';
 import type { TargetTable } from '../storage/targetTable';
+import { adjustStoredHistory } from './adjustStoredHistory';
 import { CANDLE_COLUMNS, readCandle, type CandleColumn } from './candleRow';
 
 export interface CandleImportOptions extends ImportOptions {
   /** Names the asset of a file without a symbol column. In a file with one, selects that asset's rows. */
   symbol?: string;
+}
+
+export interface CandleImportSummary extends ImportSummary {
+  /** The series whose prices moved by one ratio, as after a split or dividend. */
+  adjustedCount: number;
 }
 
 const CANDLE_TABLE: TargetTable<'candles'> = {
@@ -41,9 +47,12 @@ function selectAsset(row: CsvRow<CandleColumn>, assets: AssetLookup, symbol?: st
   return !columnIndexes.has('symbol') || assets.readAsset(row.getCell('symbol')) === asset ? asset : 'otherSymbol';
 }
 
-/** Makes apps drop their cached pages. Candles that only extend a series past its end leave those pages valid. */
-async function raiseHistoryVersions(transaction: Database): Promise<void> {
-  await sql`
+/**
+ * Makes apps drop their cached pages, unless the file only extends a series past its end.
+ * Returns the number of updated assets, whose rows stay locked until the import ends.
+ */
+async function incrementHistoryVersions(transaction: Database): Promise<number> {
+  const result = await sql`
     UPDATE assets SET history_version = history_version + 1
     WHERE symbol IN (
       SELECT symbol FROM changed_rows AS changed
@@ -51,13 +60,15 @@ async function raiseHistoryVersions(transaction: Database): Promise<void> {
       HAVING min(t) <= (SELECT max(t) FROM candles WHERE symbol = changed.symbol AND timeframe = changed.timeframe)
     )
   `.execute(transaction);
+  return Number(result.numAffectedRows);
 }
 
-export function importCandles(
+export async function importCandles(
   connection: ImportConnection,
   filePath: string,
   options: CandleImportOptions = {},
-): Promise<ImportSummary> {
+): Promise<CandleImportSummary> {
+  let adjustedCount = 0;
   const importer: Importer<CandleColumn, 'candles'> = {
     columns: CANDLE_COLUMNS,
     table: CANDLE_TABLE,
@@ -65,7 +76,11 @@ export function importCandles(
       const asset = selectAsset(row, assets, options.symbol);
       return typeof asset === 'string' ? asset : readCandle(row, asset);
     },
-    beforeMerge: raiseHistoryVersions,
+    async beforeMerge(transaction) {
+      const rewrittenAssetCount = await incrementHistoryVersions(transaction);
+      if (rewrittenAssetCount > 0) adjustedCount = await adjustStoredHistory(transaction);
+    },
   };
-  return runImport(connection, filePath, importer, options);
+  const summary = await runImport(connection, filePath, importer, options);
+  return { ...summary, adjustedCount };
 }

@@ -7,9 +7,9 @@ const STORED_CANDLES = createDailyCandles([10_000, 12_350, 11_100, 9_000]);
 
 describe('isHistoryRewritten', () => {
   it('ignores a revised volume', () => {
-    const fetchedCandles = STORED_CANDLES.map((candle) => ({ ...candle, v: 1 }));
+    const incomingCandles = STORED_CANDLES.map((candle) => ({ ...candle, v: 1 }));
 
-    expect(isHistoryRewritten(STORED_CANDLES, fetchedCandles)).toBe(false);
+    expect(isHistoryRewritten(STORED_CANDLES, incomingCandles)).toBe(false);
   });
 });
 
@@ -21,7 +21,9 @@ describe('findPriceAdjustment', () => {
     ['a correction of the oldest candle', [5_000, 12_350, 11_100, 9_000], null],
     ['a correction of the newest candle', [10_000, 12_350, 11_100, 4_500], null],
     ['unrelated prices', [5_000, 9_000, 10_000, 3_000], null],
-  ])('classifies %s', (_title, fetchedCloses, expectedAdjustment) => {
-    expect(findPriceAdjustment(STORED_CANDLES, createDailyCandles(fetchedCloses), 'stock')).toEqual(expectedAdjustment);
+  ])('classifies %s', (_title, incomingCloses, expectedAdjustment) => {
+    expect(findPriceAdjustment(STORED_CANDLES, createDailyCandles(incomingCloses), 'stock')).toEqual(
+      expectedAdjustment,
+    );
   });
 });
