@@ -6,6 +6,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       symbol text COLLATE "C" PRIMARY KEY,
       kind text NOT NULL CHECK (kind IN ('stock', 'index', 'crypto', 'commodity')),
       exchange text CHECK (exchange IN ('HOSE', 'HNX', 'UPCOM')),
+      exchange_changed_at timestamptz,
       currency text NOT NULL CHECK (currency IN ('VND', 'USD')),
       name text NOT NULL,
       name_en text,

@@ -14,4 +14,13 @@ describe('the computed limits of a HOSE stock with a previous close of 10,000', 
 
     expect(buildQuote({ kind: 'stock', exchange: 'HOSE' }, source)).toMatchObject(expected);
   });
+
+  it.each([{ high: 11_000 }, { low: 9_000 }])('are null after a trade at %j', (range) => {
+    const source = createSourceQuote({ symbol: 'AAA', last: 10_700, previousClose: 10_000, asOf: 0, ...range });
+
+    expect(buildQuote({ kind: 'stock', exchange: 'HOSE' }, source)).toMatchObject({
+      ceilingPrice: null,
+      floorPrice: null,
+    });
+  });
 });

@@ -38,15 +38,17 @@ export function getTradingDayBounds(t: number, kind: AssetKind): { openTime: num
   return { openTime: dayStart + SESSION_START_MS.morning, closeTime: dayStart + SESSION_START_MS.closed };
 }
 
-function deriveLimits(asset: ListedAsset, official: number | null, source: SourceQuote): PriceLimits | null {
+function deriveLimits(asset: ListedAsset, officialReference: number | null, source: SourceQuote): PriceLimits | null {
   if (asset.kind !== 'stock' || asset.exchange === null) return null;
   // UPCoM's reference is the previous day's weighted average price, so the previous close cannot replace it.
-  const referencePrice = official ?? (asset.exchange === 'UPCOM' ? null : source.previousClose);
+  const referencePrice = officialReference ?? (asset.exchange === 'UPCOM' ? null : source.previousClose);
   if (referencePrice === null) return null;
   const limits = calculatePriceLimits(asset.exchange, referencePrice);
   // A trade outside the band shows that another one applied, as before a change of exchange or after a suspension.
-  const isContradicted = hasTraded(source) && (source.last > limits.ceilingPrice || source.last < limits.floorPrice);
-  return isContradicted ? null : limits;
+  const { last, high, low } = source;
+  const tradedPrices = hasTraded(source) ? [last, high ?? last, low ?? last] : [];
+  const hasTradeOutsideBand = tradedPrices.some((price) => price > limits.ceilingPrice || price < limits.floorPrice);
+  return hasTradeOutsideBand ? null : limits;
 }
 
 /** Each of reference, ceiling and floor comes from `source`, else from `imported`, else from the previous close. */

@@ -9,6 +9,7 @@ import type { ImportedPrices } from './buildQuote';
 /** A listed asset, with the stored rows from which its quote is built. */
 export interface Listing {
   asset: Asset;
+  exchangeChangedAt: Date | null;
   /** The last two daily candles, newest first. */
   recentCandles: Candle[];
   /** The imported prices from the date of the newest candle on. */
@@ -24,7 +25,7 @@ export async function readListings(database: Database): Promise<Listing[]> {
   const rows = await database
     .selectFrom('assets')
     .select(['symbol', 'name', 'nameEn', 'shortName', 'kind', 'exchange', 'sector', 'sectorEn', 'currency'])
-    .select(['sharesOutstanding', 'updatedAt'])
+    .select(['sharesOutstanding', 'exchangeChangedAt', 'updatedAt'])
     .select((builder) => [
       jsonArrayFrom(
         builder
@@ -47,8 +48,9 @@ export async function readListings(database: Database): Promise<Listing[]> {
     .orderBy('symbol')
     .execute();
 
-  return rows.map(({ recentCandles, importedPrices, updatedAt, ...fields }) => ({
+  return rows.map(({ exchangeChangedAt, recentCandles, importedPrices, updatedAt, ...fields }) => ({
     asset: { ...fields, referencePrice: null, updatedAt: updatedAt.toISOString() },
+    exchangeChangedAt,
     recentCandles,
     importedPrices: importedPrices.map(({ date, reference, ceiling, floor }) => ({
       date,

@@ -6,10 +6,11 @@ import { createSourceQuote, type TestQuote } from '../../testing/marketFixtures'
 import { buildMarketState, findChangedQuotes, type MarketState } from './marketState';
 
 const TIME = Date.parse('2026-03-02T10:00+07:00');
-const LISTINGS = [
-  { asset: { symbol: 'FPT', kind: 'stock', exchange: 'HOSE' } as Asset, recentCandles: [], importedPrices: [] },
-  { asset: { symbol: 'BTC-USD', kind: 'crypto', exchange: null } as Asset, recentCandles: [], importedPrices: [] },
-];
+const ASSETS = [
+  { symbol: 'FPT', kind: 'stock', exchange: 'HOSE' },
+  { symbol: 'BTC-USD', kind: 'crypto', exchange: null },
+] as Asset[];
+const LISTINGS = ASSETS.map((asset) => ({ asset, exchangeChangedAt: null, recentCandles: [], importedPrices: [] }));
 
 /** Builds a state with one feed per entry of `quotes`. */
 function createState(quotes: Partial<TestQuote>[], previousState?: MarketState) {

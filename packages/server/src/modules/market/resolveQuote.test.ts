@@ -12,6 +12,7 @@ const MONDAY_MORNING = Date.parse('2026-03-02T10:00+07:00');
 function createListing(closes: number[], fields: Partial<Asset> = {}, importDate = '2000-01-01'): Listing {
   return {
     asset: { symbol: 'FPT', kind: 'stock', exchange: 'HOSE', ...fields } as Asset,
+    exchangeChangedAt: null,
     recentCandles: createDailyCandles(closes).reverse(),
     importedPrices: [{ date: importDate, referencePrice: 12_000, ceilingPrice: null, floorPrice: null }],
   };
@@ -99,5 +100,18 @@ describe('resolveQuote with a feed', () => {
     const quote = resolveQuote(createListing([240, 250], { kind: 'index' }), feedQuote, MONDAY_MORNING);
 
     expect(quote?.asOf).toBe('2026-02-27T08:00:00.000Z');
+  });
+});
+
+describe('resolveQuote for a stock that moved to HOSE at the weekend', () => {
+  const listing = { ...createListing([10_000, 10_700]), exchangeChangedAt: new Date('2026-02-28T10:00+07:00') };
+
+  it("gives no limits for Friday's candle", () => {
+    expect(resolveQuote(listing, undefined, MONDAY_MORNING)).toMatchObject({ ceilingPrice: null, floorPrice: null });
+  });
+
+  it("gives HOSE's limits for Monday's quote", () => {
+    const feedQuote = createSourceQuote({ symbol: 'FPT', last: 11_000, asOf: MONDAY_MORNING });
+    expect(resolveQuote(listing, feedQuote, MONDAY_MORNING)).toMatchObject({ ceilingPrice: 11_400, floorPrice: 9_960 });
   });
 });

@@ -33,12 +33,14 @@ function selectSource(listing: Listing, feedQuote: SourceQuote | undefined, time
 
 /** Builds an asset's quote from `feedQuote`, or from its stored daily candles when there is none or they are newer. */
 export function resolveQuote(listing: Listing, feedQuote: SourceQuote | undefined, time: number): Quote | undefined {
-  const { asset, recentCandles, importedPrices } = listing;
+  const { asset, exchangeChangedAt, recentCandles, importedPrices } = listing;
   const source = selectSource(listing, feedQuote, time);
   if (source === undefined) return undefined;
 
   const day = getBucketStart(source.asOf, '1D', asset.kind);
   const previousClose = source.previousClose ?? recentCandles.find(({ t }) => t < day)?.c ?? null;
   const imported = importedPrices.find(({ date }) => date === getVietnamDate(day));
-  return buildQuote(asset, { ...source, previousClose }, imported);
+  // A quote from before the listing changed can be of either exchange, so no band is calculated for it.
+  const exchange = source.asOf < (exchangeChangedAt?.getTime() ?? 0) ? null : asset.exchange;
+  return buildQuote({ kind: asset.kind, exchange }, { ...source, previousClose }, imported);
 }

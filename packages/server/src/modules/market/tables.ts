@@ -9,6 +9,8 @@ export interface MarketTables {
     symbol: string;
     kind: AssetKind;
     exchange: Exchange | null;
+    /** When an import last changed `exchange`. A listing does not give the date of the move itself. */
+    exchangeChangedAt: Date | null;
     currency: Currency;
     name: string;
     nameEn: string | null;

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
 import { writeCsvFile } from '../../../testing/importFixtures';
-import { insertTestAssets } from '../../../testing/marketFixtures';
+import { addTestAssets, createDailyCandles, insertTestAssets } from '../../../testing/marketFixtures';
 import { connectTestDatabase } from '../../../testing/testDatabase';
+import { createTestServer } from '../../../testing/testServer';
 import type { ImportConnection } from '../runImport';
 import { importAssets } from './importAssets';
 
@@ -58,6 +59,22 @@ describe('importAssets', () => {
 
     expect(await readAssets(connection)).toMatchObject([{ exchange: 'HOSE', sector: 'Du lịch' }]);
   });
+
+  it.each([
+    ['HNX', null],
+    ['HOSE', 10_700],
+  ] as const)(
+    'listing a stock of %s on HOSE gives its earlier close the ceiling %s',
+    async (exchange, ceilingPrice) => {
+      const server = await createTestServer();
+      await addTestAssets(server, [{ symbol: 'SEN', exchange, dailyCandles: createDailyCandles([10_000, 10_700]) }]);
+
+      await importAssets(server.context, await writeCsvFile(HEADER, 'SEN,stock,HOSE,Hồ Sen'));
+      await server.context.market.reload();
+
+      expect(server.context.market.findQuote('SEN')).toMatchObject({ last: 10_700, ceilingPrice });
+    },
+  );
 
   it.each([
     [false, null],

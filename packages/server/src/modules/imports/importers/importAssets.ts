@@ -49,10 +49,14 @@ async function delistMissingAssets(transaction: Database): Promise<number> {
   return Number(result.numAffectedRows);
 }
 
-async function stampChangedAssets(transaction: Database): Promise<void> {
-  await sql`UPDATE assets SET updated_at = now() WHERE symbol IN (SELECT symbol FROM changed_rows)`.execute(
-    transaction,
-  );
+async function updateChangeTimes(transaction: Database): Promise<void> {
+  await sql`
+    UPDATE assets SET
+      updated_at = now(),
+      exchange_changed_at = CASE WHEN changed.exchange <> assets.exchange THEN now() ELSE exchange_changed_at END
+    FROM changed_rows AS changed
+    WHERE changed.symbol = assets.symbol
+  `.execute(transaction);
 }
 
 export async function importAssets(
@@ -66,7 +70,7 @@ export async function importAssets(
     table: ASSET_TABLE,
     readRow: readAsset,
     async beforeMerge(transaction) {
-      await stampChangedAssets(transaction);
+      await updateChangeTimes(transaction);
       listingCounts.relistedCount = await relistStagedAssets(transaction);
       if (options.delistMissing) listingCounts.delistedCount = await delistMissingAssets(transaction);
     },
