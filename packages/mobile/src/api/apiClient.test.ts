@@ -49,6 +49,13 @@ describe('callRoute', () => {
     await expect(api.callRoute(publicRoute)).rejects.toMatchObject({ code: expectedCode });
   });
 
+  it("rejects a captive portal's page from a route without a response body", async () => {
+    const route = defineRoute({ method: 'DELETE', path: '/note', summary: 'Delete the note', access: 'user' });
+    const { api } = await createTestApi([{ ...stubResponse({ status: 200, data: '<html>Wi-Fi</html>' }), route }]);
+
+    await expect(api.callRoute(route)).rejects.toMatchObject({ code: 'network_error' });
+  });
+
   it.each([
     ['unauthorized', 'onUnauthorized'],
     ['insufficient_balance', 'onInsufficientBalance'],

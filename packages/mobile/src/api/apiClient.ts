@@ -36,7 +36,8 @@ interface UntypedRequest extends CallOptions {
 
 /** Returns null on success. A response that is not the API's JSON comes from a proxy or a captive portal. */
 function getResponseError(route: ApiRoute, { status, data }: AxiosResponse<unknown>): RequestError | null {
-  if (status < 300 && (route.response === undefined || typeof data === 'object')) return null;
+  const hasExpectedBody = route.response === undefined ? !data : typeof data === 'object';
+  if (status < 300 && hasExpectedBody) return null;
   const body = errorResponseSchema.safeParse(data).data;
   if (!body) return new RequestError('network_error', `${route.path} returned ${status} without the API's JSON`);
   return new RequestError(isKnownErrorCode(body.code) ? body.code : 'unknown_error', body.message, status);

@@ -6,10 +6,12 @@ import { createApiClient, type ApiClient } from '../api/apiClient';
 import { createConnectivity, type Connectivity } from '../api/connectivity';
 import { createQueryClient } from '../api/queryClient';
 import { createQueryPersistence } from '../api/queryPersistence';
+import { revokeSignedOutTokens } from '../api/revokeSignedOutTokens';
 import { createServerClock, type ServerClock } from '../api/serverClock';
 import { createI18n } from '../i18n/createI18n';
 import type { AppServices } from '../services';
 import { loadCacheStorage } from '../storage/cacheStorage';
+import { loadCredentialStorage, type CredentialStorage } from '../storage/credentialStorage';
 import { loadVersionedStorage, type VersionedStorage } from '../storage/versionedStorage';
 import { toastAtom, type Toast } from '../ui/toast/toastAtom';
 
@@ -17,6 +19,7 @@ import { toastAtom, type Toast } from '../ui/toast/toastAtom';
 export interface AppRuntime {
   services: AppServices;
   storage: VersionedStorage;
+  credentials: CredentialStorage;
   clock: ServerClock;
   api: ApiClient;
   connectivity: Connectivity;
@@ -31,9 +34,10 @@ export interface AppRuntime {
 }
 
 export async function startAppRuntime(services: AppServices): Promise<AppRuntime> {
-  const [storage, cacheStorage] = await Promise.all([
+  const [storage, cacheStorage, credentials] = await Promise.all([
     loadVersionedStorage(services.storage),
     loadCacheStorage(services.storage),
+    loadCredentialStorage(services.tokenStorage),
   ]);
   const clock = createServerClock(storage);
   const api = createApiClient(services.apiUrl, clock);
@@ -51,7 +55,9 @@ export async function startAppRuntime(services: AppServices): Promise<AppRuntime
     connectivity.start(),
     persistence.start(),
     connectivity.subscribe((isOnline) => {
-      if (isOnline) void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+      if (!isOnline) return;
+      void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+      void revokeSignedOutTokens({ clock, credentials, services });
     }),
     storage.onWriteError(() => showToast({ message: i18n.t('errors:storage_write_failed'), tone: 'error' })),
   ];
@@ -59,6 +65,7 @@ export async function startAppRuntime(services: AppServices): Promise<AppRuntime
   return {
     services,
     storage,
+    credentials,
     clock,
     api,
     connectivity,

@@ -1,22 +1,21 @@
+import { revokeSignedOutTokens } from '../../api/revokeSignedOutTokens';
 import type { AppRuntime } from '../../runtime';
 import { storedUser } from './session';
-import { activateSession, getCredentialPrefix, suspendSession } from './sessionLifecycle';
+import { activateSession, scheduleRevocation, suspendSession } from './sessionLifecycle';
 
-/** Resumes the stored session without a request. */
+/** Resumes the stored session and any unfinished sign-out, without waiting for a request. */
 export async function restoreSession(runtime: AppRuntime): Promise<void> {
-  let credential: string | null;
-  try {
-    credential = await runtime.services.tokenStorage.getToken();
-  } catch {
-    // The keychain is unreadable while the phone is locked. The session stays stored for the next launch.
-    return;
-  }
+  const { credentials, storage } = runtime;
+  // The session stays stored for the next launch.
+  if (!credentials.isLoaded) return;
 
-  const user = runtime.storage.get(storedUser);
-  if (user && credential?.startsWith(getCredentialPrefix(user))) {
-    await activateSession(runtime, { user, token: credential.slice(getCredentialPrefix(user).length) });
-  } else if (user !== null || credential !== null) {
+  const { session } = credentials.get();
+  const user = storage.get(storedUser);
+  if (user && session?.userId === user.id) {
+    await activateSession(runtime, { user, token: session.token });
+  } else if (user !== null || session !== null) {
     // iOS keeps the keychain across a reinstall, and a backup restores the storage without it.
-    await suspendSession(runtime);
+    await Promise.all([scheduleRevocation(runtime), suspendSession(runtime)]);
   }
+  void revokeSignedOutTokens(runtime);
 }

@@ -1,5 +1,6 @@
-import { revokeSessionRoute, type User } from '@phin/core';
+import type { User } from '@phin/core';
 
+import { revokeSignedOutTokens } from '../../api/revokeSignedOutTokens';
 import type { AppRuntime } from '../../runtime';
 import { syncFailuresAtom } from '../../sync/syncFailures';
 import { clearQueuedEdits, transferGuestEdits } from '../../sync/userQueue';
@@ -11,20 +12,9 @@ export interface Session {
   user: User;
 }
 
-/**
- * The keychain holds this prefix and the token. The user is stored elsewhere, and either write can fail alone, so
- * without the prefix one user's queue could be uploaded with another user's token.
- */
-export function getCredentialPrefix(user: User): string {
-  return `${user.id}:`;
-}
-
-async function reportKeychainFailure({ i18n, showToast }: AppRuntime, write: Promise<void>): Promise<void> {
-  try {
-    await write;
-  } catch {
-    showToast({ message: i18n.t('errors:storage_write_failed'), tone: 'error' });
-  }
+async function reportKeychainFailure({ i18n, showToast }: AppRuntime, write: Promise<boolean>): Promise<void> {
+  const isWritten = await write;
+  if (!isWritten) showToast({ message: i18n.t('errors:storage_write_failed'), tone: 'error' });
 }
 
 /** Makes `session` current before it returns. The promise resolves once the device has stored the change. */
@@ -34,8 +24,8 @@ export async function activateSession(runtime: AppRuntime, { token, user }: Sess
 }
 
 export async function startSession(runtime: AppRuntime, session: Session): Promise<void> {
-  const credential = getCredentialPrefix(session.user) + session.token;
-  await reportKeychainFailure(runtime, runtime.services.tokenStorage.setToken(credential));
+  const { token, user } = session;
+  await reportKeychainFailure(runtime, runtime.credentials.update({ session: { userId: user.id, token } }));
   await activateSession(runtime, session);
 }
 
@@ -47,7 +37,7 @@ export async function suspendSession(runtime: AppRuntime): Promise<void> {
     setConfirmedUser(runtime, null),
     runtime.removeUserQueries(),
     runtime.storage.remove(storedRecentSearches),
-    reportKeychainFailure(runtime, runtime.services.tokenStorage.clearToken()),
+    reportKeychainFailure(runtime, runtime.credentials.update({ session: null })),
   ]);
 }
 
@@ -58,8 +48,14 @@ export async function endSession(runtime: AppRuntime): Promise<void> {
   await Promise.all([suspendSession(runtime), clearQueuedEdits(runtime.storage, userId)]);
 }
 
-/** Works offline too. A token that could not be revoked exists on no device afterwards, and expires unused. */
-export function signOut(runtime: AppRuntime): Promise<void> {
-  runtime.api.callRoute(revokeSessionRoute).catch(() => undefined);
-  return endSession(runtime);
+/** Moves the stored session's token to those that `revokeSignedOutTokens` revokes. */
+export async function scheduleRevocation({ credentials }: AppRuntime): Promise<void> {
+  const { session, signedOutTokens } = credentials.get();
+  if (session) await credentials.update({ session: null, signedOutTokens: [...signedOutTokens, session.token] });
+}
+
+/** Does not wait for the server. Offline, the token is revoked on the next reconnection or launch. */
+export async function signOut(runtime: AppRuntime): Promise<void> {
+  await Promise.all([scheduleRevocation(runtime), endSession(runtime)]);
+  void revokeSignedOutTokens(runtime);
 }
