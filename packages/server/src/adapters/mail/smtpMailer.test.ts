@@ -42,6 +42,21 @@ describe('createSmtpMailer', () => {
     );
   });
 
+  it.each([FROM, 'no-reply@phin.test'])('builds the Message-ID from id and the domain of %s', async (from) => {
+    const { url, rawMessages } = await startSmtpServer();
+
+    await createSmtpMailer({ url, from }).sendMail({ ...MESSAGE, id: 'alert-1' });
+
+    expect(rawMessages[0]).toContain('Message-ID: <alert-1@phin.test>');
+  });
+
+  it('waits responseTimeoutMs instead of timeoutMs for the message to be accepted', async () => {
+    const { url } = await startSmtpServer({ onData: () => undefined });
+    const mailer = createSmtpMailer({ url, from: FROM, timeoutMs: 600_000 });
+
+    await expect(mailer.sendMail(MESSAGE, { responseTimeoutMs: 200 })).rejects.toThrow('code ETIMEDOUT');
+  });
+
   it('rejects when the server is down', async () => {
     const { url, closeServer } = await startSmtpServer();
     await closeServer();

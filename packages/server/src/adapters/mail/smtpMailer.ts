@@ -17,17 +17,15 @@ function createRedactedError(error: unknown): Error {
 }
 
 export function createSmtpMailer({ url, from, timeoutMs = 7_000 }: SmtpSettings): Mailer {
-  const transport = createTransport({
-    url,
-    dnsTimeout: timeoutMs,
-    connectionTimeout: timeoutMs,
-    greetingTimeout: timeoutMs,
-    socketTimeout: timeoutMs,
-  });
+  const senderDomain = from.replace(/^.*@|>.*$/g, '').trim();
+  const settings = { url, dnsTimeout: timeoutMs, connectionTimeout: timeoutMs, greetingTimeout: timeoutMs };
+
   return {
-    async sendMail({ to, subject, text }) {
+    async sendMail({ id, to, subject, text }, { responseTimeoutMs = timeoutMs } = {}) {
+      const transport = createTransport({ ...settings, socketTimeout: responseTimeoutMs });
+      const messageId = id && `<${id}@${senderDomain}>`;
       try {
-        await transport.sendMail({ from, to, subject, text, textEncoding: 'quoted-printable' });
+        await transport.sendMail({ messageId, from, to, subject, text, textEncoding: 'quoted-printable' });
       } catch (error) {
         throw createRedactedError(error);
       }

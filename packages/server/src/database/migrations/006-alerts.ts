@@ -11,6 +11,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz NOT NULL,
       fired_at timestamptz,
       fired_price double precision CHECK ((fired_price IS NULL) = (fired_at IS NULL)),
+      is_email_sent boolean NOT NULL DEFAULT false,
       is_acknowledged boolean NOT NULL DEFAULT false
     );
     CREATE INDEX price_alerts_user_index ON price_alerts (user_id, fired_at, created_at);

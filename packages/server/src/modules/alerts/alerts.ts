@@ -13,10 +13,9 @@ const MAX_LISTED_ALERTS = 2 * MAX_ACTIVE_ALERTS;
 
 export type AlertRow = Selectable<AlertTables['priceAlerts']>;
 
-export function convertToAlert(row: AlertRow): PriceAlert {
-  const { createdAt, firedAt } = row;
+export function convertToAlert({ createdAt, firedAt, isEmailSent, ...fields }: AlertRow): PriceAlert {
   return {
-    ...row,
+    ...fields,
     active: firedAt === null,
     createdAt: createdAt.toISOString(),
     firedAt: firedAt?.toISOString() ?? null,

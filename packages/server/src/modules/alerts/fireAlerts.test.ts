@@ -3,10 +3,12 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { createAlertRoute, listAlertsRoute, updateAccountRoute, type NewAlert } from '@phin/core';
 
+import { enqueueJob } from '../../background/jobQueue';
 import { addTestAssets, publishTestQuotes } from '../../testing/marketFixtures';
 import { createTestServer, type TestServer } from '../../testing/testServer';
 import { createTestUser } from '../../testing/testUser';
 import { userMessageEvent } from '../stream/userMessages';
+import { alertEmailJob } from './alertEmail';
 import { fireAlerts } from './fireAlerts';
 
 const NEW_ALERT = { symbol: 'HPG', op: 'above', price: 26_500 } as const;
@@ -115,6 +117,28 @@ describe('the alert email', () => {
     await waitForEmptyJobQueue(server);
 
     expect(server.sentMessages).toMatchObject([{ to: user.email, subject: 'HPG has risen to 26,500' }]);
+  });
+
+  it("has the alert's id, so that every attempt has one Message-ID", async () => {
+    const { server, user, quote } = await createAlerts([NEW_ALERT]);
+    const { alerts } = await user.callRoute(listAlertsRoute);
+
+    await fireAlerts(server.context, [quote]);
+    await waitForEmptyJobQueue(server);
+
+    expect(server.sentMessages).toMatchObject([{ id: `alert-${alerts[0]!.id}` }]);
+  });
+
+  it('is not sent again when its job is repeated', async () => {
+    const { server, user, quote } = await createAlerts([NEW_ALERT]);
+    const { alerts } = await user.callRoute(listAlertsRoute);
+    await fireAlerts(server.context, [quote]);
+    await waitForEmptyJobQueue(server);
+
+    await enqueueJob(server.context.database, alertEmailJob, { alertId: alerts[0]!.id });
+    await waitForEmptyJobQueue(server);
+
+    expect(server.sentMessages).toHaveLength(1);
   });
 
   it('is not sent when isAlertEmailEnabled is false', async () => {

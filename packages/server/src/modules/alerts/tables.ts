@@ -13,6 +13,7 @@ export interface AlertTables {
     createdAt: Date;
     firedAt: Date | null;
     firedPrice: number | null;
+    isEmailSent: Generated<boolean>;
     isAcknowledged: Generated<boolean>;
   };
 }
