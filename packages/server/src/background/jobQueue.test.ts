@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createRunServer, finishTestRun } from '../testing/runFixtures';
 import { createFundedUser } from '../testing/walletFixtures';
@@ -13,6 +13,10 @@ describe('job worker', () => {
         $$ BEGIN IF nextval('public.attempts') = 1 THEN RAISE 'injected fault'; END IF; RETURN OLD; END $$;
       CREATE TRIGGER fail_once BEFORE DELETE ON graphile_worker._private_jobs FOR EACH ROW EXECUTE FUNCTION fail_once();
     `);
+    // Later tests reuse the database.
+    onTestFinished(async () => {
+      await server.context.pool.query('DROP FUNCTION fail_once CASCADE; DROP SEQUENCE attempts');
+    });
     await finishTestRun(user);
     await expect.poll(() => server.logLines.join()).toContain('injected fault');
 

@@ -14,15 +14,20 @@ const INITIAL_BALANCE = 200;
 const ROUND_COUNT = 3;
 const REQUESTS_PER_ROUND = 30;
 
-async function dropConnections({ context }: TestServer) {
-  await executeStatement(
-    context.databaseUrl,
-    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+/** Resolves once every backend has exited, since pg_terminate_backend only signals it. */
+async function dropConnections({ context: { databaseUrl } }: TestServer) {
+  const { rows } = await executeStatement(
+    databaseUrl,
+    `SELECT pid, pg_terminate_backend(pid) FROM pg_stat_activity
      WHERE datname = current_database() AND backend_type = 'client backend' AND pid <> pg_backend_pid()`,
   );
+  const pids = (rows as { pid: number }[]).map(({ pid }) => pid);
+  await expect
+    .poll(() => executeStatement(databaseUrl, 'SELECT FROM pg_stat_activity WHERE pid = ANY($1)', [pids]))
+    .toMatchObject({ rowCount: 0 });
 }
 
-/** Starts paid runs in rounds, and drops every connection as soon as the first request of a round has an answer. */
+/** Starts paid runs in rounds, and drops every connection as soon as the first request of a round has a response. */
 async function runInterruptedLoad() {
   const server = await createRunServer();
   const user = await createFundedUser(server, INITIAL_BALANCE);

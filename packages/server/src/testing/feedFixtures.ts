@@ -24,11 +24,15 @@ export async function createServerWithFeeds(
 }
 
 /** Starts a server that is not the leader, so that it queries `udfServer` only on behalf of a request. */
-export async function createOnDemandServer(udfServer: UdfServer, asset: TestAsset): Promise<TestServer> {
+export async function createOnDemandServer(
+  udfServer: UdfServer,
+  asset: TestAsset,
+  historyWaitMs = 60_000,
+): Promise<TestServer> {
   const databaseUrl = await createTestDatabase();
   const leaderElection = await startLeaderElection(databaseUrl, createLogger('silent'));
   onTestFinished(() => leaderElection.stop());
-  const marketFeeds = [createTestFeed(udfServer, { requestTimeoutSeconds: 60 })];
+  const marketFeeds = [{ ...createTestFeed(udfServer), historyWaitMs }];
   const server = await createTestServer({ databaseUrl, marketFeeds });
   await addTestAssets(server, [asset]);
   return server;

@@ -21,6 +21,7 @@ export function createTestFeed({ url }: UdfServer, config: TestFeedConfig = {}):
     hasQuotes: true,
     pollIntervalSeconds: 0.02,
     maxRequestsPerSecond: 1000,
+    requestTimeoutSeconds: 60,
   };
   return createUdfFeed(marketFeedConfigSchema.parse({ url, ...defaults, ...config }));
 }

@@ -45,6 +45,8 @@ export interface MarketFeed {
   maxRequestsPerSecond: number;
   /** The maximum length of `assets` in one `fetchQuotes` call. */
   symbolsPerRequest: number;
+  /** How long a request for candles waits for the feed before it is answered from the database. */
+  historyWaitMs: number;
   /** How far back minute candles are requested. */
   minuteHistoryDays: number;
   /** When false, `fetchQuotes` is never called and quotes are derived from daily candles. */

@@ -21,6 +21,8 @@ export const marketFeedConfigSchema = z.strictObject({
   maxRequestsPerSecond: z.number().positive().default(20),
   symbolsPerRequest: z.int().positive().default(200),
   requestTimeoutSeconds: z.number().positive().max(60).default(8),
+  // Below the app's 10-second timeout.
+  historyWaitSeconds: z.number().positive().max(9).default(3),
   minuteWindowDays: z.int().positive().default(5),
   minuteHistoryDays: z.int().positive().default(90),
 });

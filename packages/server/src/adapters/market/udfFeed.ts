@@ -66,6 +66,7 @@ export function createUdfFeed(config: MarketFeedConfig): MarketFeed {
     pollIntervalMs: config.pollIntervalSeconds * 1000,
     maxRequestsPerSecond: config.maxRequestsPerSecond,
     symbolsPerRequest: config.symbolsPerRequest,
+    historyWaitMs: config.historyWaitSeconds * 1000,
     minuteHistoryDays: config.minuteHistoryDays,
     hasQuotes: config.hasQuotes,
     fetchQuotes,

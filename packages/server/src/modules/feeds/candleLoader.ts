@@ -11,9 +11,6 @@ import { readFetchedRange } from './historyStore';
 import type { HistorySync } from './historySync';
 import { reportOpenSymbols } from './symbolDemand';
 
-/** Well below the app's 10-second timeout. */
-const MAX_FEED_WAIT_MS = 3_000;
-
 /** How long fetched candles are served without querying the feed. Feeds also rewrite history between sessions. */
 const TRADING_MAX_AGE_MS = 5_000;
 const IDLE_MAX_AGE_MS = 60_000;
@@ -69,7 +66,7 @@ export function createCandleLoader(
 
   return async (asset, query) => {
     if (!feed.hasQuotes) await reportOpenSymbols(database, [asset.symbol], clock.getTime());
-    const timeout = setTimeout(MAX_FEED_WAIT_MS, 'pending' as const, { ref: false });
+    const timeout = setTimeout(feed.historyWaitMs, 'pending' as const, { ref: false });
     const outcome = await Promise.race([fetchHistory(asset, query), timeout]);
     if (typeof outcome === 'object') return outcome;
 

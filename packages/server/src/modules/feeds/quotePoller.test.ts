@@ -6,16 +6,16 @@ import { createServerWithFeeds, getQuoteFreshness, waitForLastPrice } from '../.
 import { addTestAssets, createDailyCandles } from '../../testing/marketFixtures';
 import { createTestClock } from '../../testing/testClock';
 import { createTestServer } from '../../testing/testServer';
-import { createTestFeed, createTestUdfServer } from '../../testing/udfFixtures';
+import { createTestFeed, createTestUdfServer, type TestFeedConfig } from '../../testing/udfFixtures';
 import type { UdfServer } from '../../testing/udfServer';
 import { createQuotePoller } from './quotePoller';
 
-const FAULTS: [string, UdfServer['handler']][] = [
-  ['hangs', () => undefined],
-  ['fails', (response) => response.writeHead(503).end()],
-  ['drops connections', (response) => response.destroy()],
-  ['sends garbage', (response) => response.end('<html>\0')],
-  ['freezes', undefined],
+const FAULTS: [string, UdfServer['handler'], TestFeedConfig][] = [
+  ['hangs', () => undefined, { requestTimeoutSeconds: 2 }],
+  ['fails', (response) => response.writeHead(503).end(), {}],
+  ['drops connections', (response) => response.destroy(), {}],
+  ['sends HTML', (response) => response.end('<html>\0'), {}],
+  ['freezes', undefined, {}],
 ];
 
 const listPolledSymbols = ({ requests }: UdfServer) => requests.flatMap(({ query }) => query.symbols ?? []);
@@ -26,9 +26,9 @@ async function waitForCompletePoll(udfServer: UdfServer) {
   await expect.poll(() => listPolledSymbols(udfServer).length).toBeGreaterThan(1);
 }
 
-async function createPollingServer() {
+async function createPollingServer(config?: TestFeedConfig) {
   const udfServer = await createTestUdfServer({ quotes: { FPT: { lp: 47_940, ch: 940 } } });
-  const feed = createTestFeed(udfServer, { requestTimeoutSeconds: 0.5 });
+  const feed = createTestFeed(udfServer, config);
   const server = await createServerWithFeeds([feed], [{ symbol: 'FPT' }]);
   await waitForLastPrice(server, 'FPT', 47_940);
   return { server, udfServer };
@@ -120,8 +120,8 @@ describe('a partly failed poll', () => {
 });
 
 describe('feed faults', () => {
-  it.each(FAULTS)('labels the last quote Stale when the feed %s', async (_title, handler) => {
-    const { server, udfServer } = await createPollingServer();
+  it.each(FAULTS)('labels the last quote Stale when the feed %s', async (_title, handler, config) => {
+    const { server, udfServer } = await createPollingServer(config);
 
     udfServer.handler = handler;
     server.clock.setTime('2026-03-02T10:06:00+07:00');
@@ -130,8 +130,8 @@ describe('feed faults', () => {
     expect(getQuoteFreshness(server, 'FPT')).toBe('stale');
   });
 
-  it.each(FAULTS)('returns to Live once the feed no longer %s', async (_title, handler) => {
-    const { server, udfServer } = await createPollingServer();
+  it.each(FAULTS)('returns to Live once the feed no longer %s', async (_title, handler, config) => {
+    const { server, udfServer } = await createPollingServer(config);
     udfServer.handler = handler;
     server.clock.setTime('2026-03-02T10:06:00+07:00');
     await waitForCompletePoll(udfServer);
@@ -157,10 +157,7 @@ describe('feed faults', () => {
   it('keeps polling one feed while another hangs', async () => {
     const hangingServer = await createTestUdfServer({ handler: () => undefined });
     const cryptoServer = await createTestUdfServer({ quotes: { 'BTC-USD': { lp: 64_000 } } });
-    const feeds = [
-      createTestFeed(hangingServer, { requestTimeoutSeconds: 60 }),
-      createTestFeed(cryptoServer, { kinds: ['crypto'] }),
-    ];
+    const feeds = [createTestFeed(hangingServer), createTestFeed(cryptoServer, { kinds: ['crypto'] })];
 
     const server = await createServerWithFeeds(feeds, [{ symbol: 'FPT' }, { symbol: 'BTC-USD', kind: 'crypto' }]);
 
