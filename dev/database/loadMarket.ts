@@ -5,7 +5,7 @@ import path from 'node:path';
 import { connectDatabase, type DatabaseConnection } from '@phin/server/database/connection';
 import type { Logger } from '@phin/server/logger';
 import { importDirectory } from '@phin/server/modules/imports/importDirectory';
-import { readHolidays } from '@phin/server/modules/market/listings';
+import { readHolidays } from '@phin/server/modules/market/holidays';
 
 import { createSimulatedMarket, type SimulatedMarket } from '../market/simulatedMarket';
 import { writeMarketFiles } from '../market/writeMarketFiles';

@@ -98,14 +98,14 @@ const NETWORK_ACTIONS = {
   restart: (device) => device.restartApp(),
 } satisfies Record<string, (device: TestDevice, userId: string) => Promise<unknown>>;
 
-/** Returns the function that plays `steps` on two devices of a new user, and then lets both reconnect. */
+/** Returns the function that executes `steps` on two devices of a new user, and then lets both reconnect. */
 async function startSimulator() {
   const database = await createTemporaryDatabase();
   onTestFinished(() => database.drop());
   const server = await createTestServer({ databaseUrl: database.url });
   const apiUrl = await server.app.listen({ host: '127.0.0.1', port: 0 });
 
-  return async function playSteps(steps: Step[], clockSkewsMs: [number, number]) {
+  return async function executeSteps(steps: Step[], clockSkewsMs: [number, number]) {
     const user = await createTestUser(server);
     const session = { token: user.token, user: await user.callRoute(getAccountRoute) };
     const devices = [await createTestDevice(session, apiUrl), await createTestDevice(session, apiUrl)] as const;
@@ -140,10 +140,10 @@ describe('two devices after any order of edits, restarts and reconnects', { time
   const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 60, size: 'max' });
 
   it('both hold the last write of each record', async () => {
-    const playSteps = await startSimulator();
+    const executeSteps = await startSimulator();
 
     const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
-      const { deviceStates, lastWrittenRevisions } = await playSteps(steps, [0, 0]);
+      const { deviceStates, lastWrittenRevisions } = await executeSteps(steps, [0, 0]);
       const expectedState = { revisions: lastWrittenRevisions, queuedEditCount: 0 };
       expect(deviceStates).toEqual([expectedState, expectedState]);
     });
@@ -152,11 +152,11 @@ describe('two devices after any order of edits, restarts and reconnects', { time
   });
 
   it('converge even when their clocks are uncorrected', async () => {
-    const playSteps = await startSimulator();
+    const executeSteps = await startSimulator();
     const skewArbitrary = fc.constantFrom(-millisecondsInDay, -1_500, 0, 1_500, millisecondsInDay);
 
     const property = fc.asyncProperty(stepsArbitrary, fc.tuple(skewArbitrary, skewArbitrary), async (steps, skews) => {
-      const { deviceStates } = await playSteps(steps, skews);
+      const { deviceStates } = await executeSteps(steps, skews);
       const expectedState = { revisions: deviceStates[0]?.revisions, queuedEditCount: 0 };
       expect(deviceStates).toEqual([expectedState, expectedState]);
     });

@@ -56,15 +56,15 @@ export function buildFundHoldingRows(stock: SimulatedAsset, time: number): CsvRo
 }
 
 export function buildFundamentalsRow(stock: SimulatedAsset, time: number): CsvRow {
-  function pickValue(name: string, minimum: number, maximum: number): number {
+  function generateValue(name: string, minimum: number, maximum: number): number {
     return minimum + (maximum - minimum) * getUniformNoise(createSeed(name, stock.symbol), 0);
   }
 
   // Companies report about a month after a quarter ends.
   const { year, month } = getVietnamTimeParts(time - 30 * millisecondsInDay);
-  const eps = stock.anchorPrice / pickValue('pe', 8, 22);
-  const roe = pickValue('roe', 0.07, 0.26);
-  const debtToEquity = pickValue('debt', 0.3, 2);
+  const eps = stock.anchorPrice / generateValue('pe', 8, 22);
+  const roe = generateValue('roe', 0.07, 0.26);
+  const debtToEquity = generateValue('debt', 0.3, 2);
   return {
     symbol: stock.symbol,
     period_end: getVietnamDate(Date.UTC(year, Math.floor((month - 1) / 3) * 3, 0)),
@@ -73,8 +73,8 @@ export function buildFundamentalsRow(stock: SimulatedAsset, time: number): CsvRo
     roe: roe.toFixed(4),
     roa: (roe / (1 + debtToEquity)).toFixed(4),
     debt_to_equity: debtToEquity.toFixed(4),
-    dividend_yield: pickValue('dividend', 0, 0.06).toFixed(4),
-    revenue_growth_yoy: pickValue('revenue', -0.08, 0.3).toFixed(4),
-    profit_growth_yoy: pickValue('profit', -0.15, 0.45).toFixed(4),
+    dividend_yield: generateValue('dividend', 0, 0.06).toFixed(4),
+    revenue_growth_yoy: generateValue('revenue', -0.08, 0.3).toFixed(4),
+    profit_growth_yoy: generateValue('profit', -0.15, 0.45).toFixed(4),
   };
 }

@@ -17,16 +17,16 @@ export interface Article extends Story {
 /** Article `sequenceNumber` appears in that interval since 1970, so it is the same after a restart. */
 export function writeArticle(publisher: Publisher, sequenceNumber: number): Article {
   const seed = createSeed(publisher.slug, sequenceNumber);
-  const drawInteger = (index: number, min: number, max: number): number =>
+  const generateInteger = (index: number, min: number, max: number): number =>
     min + Math.floor(getUniformNoise(seed, index) * (max - min + 1));
 
   const intervalStart = sequenceNumber * publisher.intervalHours * millisecondsInHour;
-  const publishedAt = intervalStart + drawInteger(0, 0, publisher.intervalHours * 60 - 1) * millisecondsInMinute;
+  const publishedAt = intervalStart + generateInteger(0, 0, publisher.intervalHours * 60 - 1) * millisecondsInMinute;
   const { year, month } = getVietnamTimeParts(publishedAt);
   const story = publisher.writeStory(sequenceNumber, {
-    percent: drawInteger(1, 6, 35),
-    count: drawInteger(2, 2, 9),
-    amount: formatNumber(drawInteger(3, 30, 400) * 10, 'vi', 0),
+    percent: generateInteger(1, 6, 35),
+    count: generateInteger(2, 2, 9),
+    amount: formatNumber(generateInteger(3, 30, 400) * 10, 'vi', 0),
     quarter: selectInRotation(PREVIOUS_QUARTERS, Math.floor((month - 1) / 3)),
     year,
   });

@@ -15,13 +15,20 @@ async function fetchAllEntries() {
   return entryLists.flat();
 }
 
-describe('startNewsServer', () => {
-  it('spreads its articles from the last hours back over five months', async () => {
-    const ages = (await fetchAllEntries()).map((entry) => TIME - entry.publishedAt!);
+async function fetchEntryAges() {
+  return (await fetchAllEntries()).map((entry) => TIME - entry.publishedAt!);
+}
 
-    expect(Math.min(...ages)).toBeGreaterThanOrEqual(0);
-    expect(Math.min(...ages)).toBeLessThan(4 * HOUR_MS);
-    expect(Math.max(...ages)).toBeGreaterThan(150 * 24 * HOUR_MS);
+describe('startNewsServer', () => {
+  it('has its newest article in the last four hours', async () => {
+    const newestAgeMs = Math.min(...(await fetchEntryAges()));
+
+    expect(newestAgeMs).toBeGreaterThanOrEqual(0);
+    expect(newestAgeMs).toBeLessThan(4 * HOUR_MS);
+  });
+
+  it('has articles older than five months', async () => {
+    expect(Math.max(...(await fetchEntryAges()))).toBeGreaterThan(150 * 24 * HOUR_MS);
   });
 
   it('serves the same articles after a restart', async () => {

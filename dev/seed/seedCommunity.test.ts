@@ -1,6 +1,5 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { connectAndMigrate } from '@phin/server/database/migrate';
 import { createLogger } from '@phin/server/logger';
 import { createTemporaryDatabase } from '@phin/server/testing/localPostgres';
 import { addTestAssets } from '@phin/server/testing/marketFixtures';
@@ -15,7 +14,6 @@ async function startServerWithOneAsset() {
   const logger = createLogger('silent');
   const database = await createTemporaryDatabase();
   onTestFinished(() => database.drop());
-  await connectAndMigrate(database.url, logger);
   const clock = createAdjustableClock(Date.parse('2026-03-02T03:00:00Z'));
   const server = await startDevServer({ databaseUrl: database.url, logger, clock, simulatedMarket: null });
   onTestFinished(() => server.close());
@@ -24,7 +22,7 @@ async function startServerWithOneAsset() {
 }
 
 describe('seedCommunity', () => {
-  it('writes each purchase, run and unlock once when it runs twice', { timeout: 60_000 }, async () => {
+  it('writes each purchase, run and unlock once when it runs twice', async () => {
     const { context } = await startServerWithOneAsset();
 
     await seedCommunity(context);

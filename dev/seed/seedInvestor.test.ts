@@ -5,7 +5,7 @@ import { createTestServer } from '@phin/server/testing/testServer';
 
 import { seedInvestor } from './seedInvestor';
 
-describe('seedInvestor', { timeout: 60_000 }, () => {
+describe('seedInvestor', () => {
   it('adds nothing on a second call', async () => {
     const database = await createTemporaryDatabase();
     onTestFinished(() => database.drop());

@@ -31,5 +31,5 @@ export const ERROR_STATUS_BY_CODE = {
 
 export type ErrorCode = keyof typeof ERROR_STATUS_BY_CODE;
 
-/** `code` is any string, because an installed app can meet codes that a later server added. */
+/** `code` is any string, because an installed app can receive codes that a later server added. */
 export const errorResponseSchema = z.object({ code: z.string(), message: z.string() });

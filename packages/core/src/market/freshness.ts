@@ -25,7 +25,7 @@ const { morning, lunch, afternoon, closed } = SESSION_START_MS;
 const OPENING_AUCTION_END_MS = morning + 15 * millisecondsInMinute;
 const CLOSING_AUCTION_START_MS = closed - 30 * millisecondsInMinute;
 
-/** Prices stand still during an auction, so only these periods count toward a quote's age. */
+/** Prices do not change during an auction, so only these periods count toward a quote's age. */
 const CONTINUOUS_PERIODS: Record<Exchange, { start: number; end: number }[]> = {
   HOSE: [
     { start: OPENING_AUCTION_END_MS, end: lunch },

@@ -20,7 +20,7 @@ export function createWorkTracker(): WorkTracker {
     async waitUntilIdle() {
       while (pendingWork.size > 0) {
         await Promise.allSettled(pendingWork);
-        // Lets settled work start what follows it, as authentication does the handler.
+        // Settled work can start more work on the next tick: a handler follows authentication.
         await setImmediate();
       }
     },

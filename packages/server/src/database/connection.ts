@@ -1,5 +1,5 @@
 import { userInfo } from 'node:os';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
 
 import type { Logger } from '../logger';
@@ -24,6 +24,13 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
+export function createQueryBuilder(pool: PostgresPool): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
 export function connectDatabase(databaseUrl: string, logger: Logger): DatabaseConnection {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -38,11 +45,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger): DatabaseCo
   });
   pool.on('error', () => undefined);
 
-  const database = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
-  return { database, pool, close: () => pool.end() };
+  return { database: createQueryBuilder(pool), pool, close: () => pool.end() };
 }
 
 /** Creates an unconnected client outside the pool, for session state such as LISTEN or an advisory lock. */

@@ -10,7 +10,7 @@ import packageManifest from '../../package.json' with { type: 'json' };
 import { handleClientError, handleError, handleUnknownRoute } from './errorHandlers';
 
 export interface HttpSettings {
-  /** The proxies whose X-Forwarded-For is believed: all, none, or a comma-separated list of addresses and ranges. */
+  /** The proxies whose X-Forwarded-For is trusted: all, none, or a comma-separated list of addresses and ranges. */
   trustProxy: boolean | string;
   /** Requests per minute from one address, on one instance. */
   rateLimitPerMinute: number;
@@ -33,7 +33,7 @@ export async function createHttpServer(settings: HttpSettings, logger: FastifyBa
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
   app.decorateRequest('user', null);
-  // A connection that the client has already reset has no address to rate-limit and nobody to answer.
+  // A connection that the client has already reset has no address for the rate limiter and needs no response.
   app.addHook('onRequest', (request, reply, done) => {
     if (request.socket.remoteAddress === undefined) reply.hijack();
     done();

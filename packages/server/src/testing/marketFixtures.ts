@@ -6,7 +6,7 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import type { SourceQuote } from '../modules/market/buildQuote';
 import { publishFeedState, readFeedStates } from '../modules/market/feedStates';
-import { indexBySymbol } from '../modules/market/marketState';
+import { indexBySymbol } from '../modules/market/indexBySymbol';
 import type { MarketTables } from '../modules/market/tables';
 
 const TEST_FEED_NAME = 'test';

@@ -36,13 +36,20 @@ describe('DeleteAccountScreen', () => {
     expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
   });
 
-  it('ends the session and closes after the deletion', async () => {
-    const { services, getCurrentRoute } = await renderDeletion(stubRoute(deleteAccountRoute, undefined));
+  it('clears the keychain after the deletion', async () => {
+    const { services } = await renderDeletion(stubRoute(deleteAccountRoute, undefined));
+
+    await confirmDeletion();
+
+    await waitFor(async () => expect(await services.tokenStorage.getToken()).toBeNull());
+  });
+
+  it('closes after the deletion', async () => {
+    const { getCurrentRoute } = await renderDeletion(stubRoute(deleteAccountRoute, undefined));
 
     await confirmDeletion();
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
-    expect(await services.tokenStorage.getToken()).toBeNull();
   });
 
   it('does not reopen the confirmation for the account that signs in after a 401', async () => {

@@ -19,7 +19,7 @@ describe('convertToPlainText', () => {
     expect(convertToPlainText('Lợi nhuận quý ba tăng mạnh', 16)).toBe('Lợi nhuận quý…');
   });
 
-  it('survives deeply nested markup', () => {
+  it('converts deeply nested markup without a stack overflow', () => {
     expect(convertToPlainText(`Lãi tăng${'<b>'.repeat(100_000)}`, 100)).toMatch(/^Lãi tăng/);
   });
 });

@@ -8,7 +8,7 @@ import { createTestUser } from '../../testing/testUser';
 
 const NEW_ALERT = { symbol: 'HPG', op: 'above', price: 26_500 } as const;
 
-async function createInvestor() {
+async function createServerWithUser() {
   const server = await createTestServer();
   await addTestAssets(server, [{ symbol: 'HPG' }]);
   return { server, user: await createTestUser(server) };
@@ -16,7 +16,7 @@ async function createInvestor() {
 
 describe('POST /alerts', () => {
   it('creates one active alert from two identical requests', async () => {
-    const { user } = await createInvestor();
+    const { user } = await createServerWithUser();
 
     await Promise.all([1, 2].map(() => user.callRoute(createAlertRoute, { body: NEW_ALERT })));
 
@@ -24,7 +24,7 @@ describe('POST /alerts', () => {
   });
 
   it('rejects all but 50 of 52 concurrent alerts', async () => {
-    const { user } = await createInvestor();
+    const { user } = await createServerWithUser();
     const bodies = Array.from({ length: 52 }, (_, index) => ({ ...NEW_ALERT, price: 30_000 + index }));
 
     const responses = await Promise.all(bodies.map((body) => user.sendRequest(createAlertRoute, { body })));
@@ -40,7 +40,7 @@ describe('POST /alerts', () => {
     [{ price: 0 }, 'invalid_request'],
     [{ price: -1 }, 'invalid_request'],
   ])('rejects %j with %s', async (fields, expectedCode) => {
-    const { user } = await createInvestor();
+    const { user } = await createServerWithUser();
 
     const response = await user.sendRequest(createAlertRoute, { body: { ...NEW_ALERT, ...fields } });
 
@@ -50,7 +50,7 @@ describe('POST /alerts', () => {
 
 describe('DELETE /alerts/:id', () => {
   it('deletes the alert', async () => {
-    const { user } = await createInvestor();
+    const { user } = await createServerWithUser();
     const { id } = await user.callRoute(createAlertRoute, { body: NEW_ALERT });
 
     await user.callRoute(deleteAlertRoute, { params: { id } });
@@ -59,7 +59,7 @@ describe('DELETE /alerts/:id', () => {
   });
 
   it("returns 404 for another user's alert", async () => {
-    const { server, user } = await createInvestor();
+    const { server, user } = await createServerWithUser();
     const { id } = await user.callRoute(createAlertRoute, { body: NEW_ALERT });
     const otherUser = await createTestUser(server);
 
@@ -71,7 +71,7 @@ describe('DELETE /alerts/:id', () => {
 
 describe('POST /alerts/:id/acknowledge', () => {
   it('marks a fired alert as acknowledged', async () => {
-    const { server, user } = await createInvestor();
+    const { server, user } = await createServerWithUser();
     const { id } = await user.callRoute(createAlertRoute, { body: NEW_ALERT });
     await server.context.database
       .updateTable('priceAlerts')

@@ -8,7 +8,7 @@ import { ApiError } from '../../http/ApiError';
 import { lockActiveUser } from '../accounts/users';
 import type { AlertTables } from './tables';
 
-/** Leaves room for every active alert, and for all of them to have fired since the app was last open. */
+/** Covers every active alert, plus as many that fired since the app was last open. */
 const MAX_LISTED_ALERTS = 2 * MAX_ACTIVE_ALERTS;
 
 export type AlertRow = Selectable<AlertTables['priceAlerts']>;

@@ -6,7 +6,7 @@ import { FeedRefusalError, type MarketFeed } from '../../adapters/market/marketF
 import type { ServerContext } from '../../context';
 import type { CandleLoader } from '../market/marketService';
 import { readCandleHistory, type CandleHistory, type CandleQuery, type Series } from '../market/storedCandles';
-import { getIdleStartTime } from './feedSchedule';
+import { getIdleStartTime, getScheduleInput } from './feedSchedule';
 import { readFetchedRange } from './historyStore';
 import type { HistorySync } from './historySync';
 import { reportOpenSymbols } from './symbolDemand';
@@ -22,14 +22,14 @@ export function createCandleLoader(
   sync: HistorySync,
   signal: AbortSignal,
 ): CandleLoader {
-  const { database, clock, logger, market } = context;
+  const { database, clock, logger } = context;
 
   async function isRefreshDue(series: Series): Promise<boolean> {
     const range = await readFetchedRange(database, series);
     if (range === undefined) return true;
-    const moment = { time: clock.getTime(), delayMin: feed.delayMin, holidays: market.getHolidays() };
-    const isIdle = range.fetchTime >= getIdleStartTime(series.asset.kind, moment);
-    return Math.abs(moment.time - range.fetchTime) >= (isIdle ? IDLE_MAX_AGE_MS : TRADING_MAX_AGE_MS);
+    const scheduleInput = getScheduleInput(context, feed);
+    const isIdle = range.fetchTime >= getIdleStartTime(series.asset.kind, scheduleInput);
+    return Math.abs(scheduleInput.time - range.fetchTime) >= (isIdle ? IDLE_MAX_AGE_MS : TRADING_MAX_AGE_MS);
   }
 
   async function isFullyFetched(series: Series): Promise<boolean> {

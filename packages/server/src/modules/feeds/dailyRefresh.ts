@@ -7,8 +7,8 @@ import type { MarketFeed } from '../../adapters/market/marketFeed';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { publishMarketDataChange } from '../market/events';
-import { indexBySymbol } from '../market/marketState';
-import { getLatestFinalDay, listHistoryKinds } from './feedSchedule';
+import { indexBySymbol } from '../market/indexBySymbol';
+import { getLatestFinalDay, getScheduleInput, listHistoryKinds } from './feedSchedule';
 import type { HistorySync } from './historySync';
 
 /** Instances reload after each batch, so that a long first fetch shows its progress. */
@@ -46,18 +46,18 @@ export function createDailyRefresh(
   feed: MarketFeed,
   sync: HistorySync,
 ): (signal: AbortSignal) => Promise<void> {
-  const { database, clock, leaderElection, logger, market, marketFeeds } = context;
+  const { database, leaderElection, logger, market, marketFeeds } = context;
   const kinds = listHistoryKinds(marketFeeds, feed);
   const retries = new Map<string, { checkIndex: number; skippedCount: number }>();
   let checkIndex = 0;
 
   async function listDueAssets(): Promise<Asset[]> {
     const progressBySymbol = indexBySymbol(await readDailyProgress(database));
-    const moment = { time: clock.getTime(), delayMin: feed.delayMin, holidays: market.getHolidays() };
+    const scheduleInput = getScheduleInput(context, feed);
     // Missing candles are requested again on the hour, so that they share one batch and one reload.
-    const hourStart = moment.time - (moment.time % millisecondsInHour);
+    const hourStart = scheduleInput.time - (scheduleInput.time % millisecondsInHour);
     return kinds.flatMap((kind) => {
-      const day = getLatestFinalDay(kind, moment);
+      const day = getLatestFinalDay(kind, scheduleInput);
       return market.listAssets().filter((asset) => {
         if (asset.kind !== kind || checkIndex < (retries.get(asset.symbol)?.checkIndex ?? 0)) return false;
         const progress = progressBySymbol.get(asset.symbol);

@@ -43,7 +43,7 @@ export function createHistorySync(
 ): HistorySync {
   const pendingSyncs = new Map<string, Promise<void>>();
 
-  function shareSync({ asset, timeframe }: Series, runSync: () => Promise<void>): Promise<void> {
+  function deduplicateSync({ asset, timeframe }: Series, runSync: () => Promise<void>): Promise<void> {
     const key = `${asset.symbol} ${timeframe}`;
     const sync = pendingSyncs.get(key) ?? runSync().finally(() => pendingSyncs.delete(key));
     pendingSyncs.set(key, sync);
@@ -63,12 +63,12 @@ export function createHistorySync(
   async function executePlan(plan: SyncPlan): Promise<void> {
     const { asset, timeframe, priority, previousRange, range } = plan;
     const fetchTime = clock.getTime();
-    const storedAt = {
+    const previousFetch = {
       time: previousRange?.fetchTime ?? fetchTime,
       delayMin: feed.delayMin,
       holidays: market.getHolidays(),
     };
-    const isFinal = ({ t }: Candle): boolean => isCandleFinal(t, timeframe, asset.kind, storedAt);
+    const isFinal = ({ t }: Candle): boolean => isCandleFinal(t, timeframe, asset.kind, previousFetch);
     const latestTime = getBucketEnd(getBucketStart(fetchTime, timeframe, asset.kind), timeframe, asset.kind);
     const fetchCandles = (startTime: number, endTime = latestTime): Promise<Candle[]> =>
       feed.fetchCandles({ asset, timeframe, priority, startTime, endTime }, signal);
@@ -85,7 +85,7 @@ export function createHistorySync(
 
   function refreshDailyCandles(asset: FeedAsset, priority: RequestPriority): Promise<void> {
     const series = { asset, timeframe: '1D' } as const;
-    return shareSync(series, async () => {
+    return deduplicateSync(series, async () => {
       const range = { startTime: EARLIEST_DAILY_TIME, fetchTime: clock.getTime() };
       const previousRange = await readFetchedRange(database, series);
       const overlapStart = previousRange && (await readOverlapStart(series, previousRange.fetchTime));
@@ -95,7 +95,7 @@ export function createHistorySync(
 
   function refreshMinuteCandles(asset: FeedAsset): Promise<void> {
     const series = { asset, timeframe: '1m' } as const;
-    return shareSync(series, async () => {
+    return deduplicateSync(series, async () => {
       // A daily rewrite rescales every stored minute candle, so it must precede the storing of adjusted ones.
       await refreshDailyCandles(asset, 'interactive');
       const fetchTime = clock.getTime();
@@ -112,7 +112,7 @@ export function createHistorySync(
 
   function extendMinuteCandles(asset: FeedAsset): Promise<void> {
     const series = { asset, timeframe: '1m' } as const;
-    return shareSync(series, async () => {
+    return deduplicateSync(series, async () => {
       const previousRange = await readFetchedRange(database, series);
       if (previousRange === undefined) return;
       const endTime = previousRange.startTime;

@@ -5,8 +5,8 @@ import { hasSameFigures, type AssetKind } from '@phin/core';
 import type { FeedQuote } from '../../adapters/market/marketFeed';
 import type { SourceQuote } from '../market/buildQuote';
 import type { FeedState } from '../market/feedStates';
-import { indexBySymbol } from '../market/marketState';
-import { getLatestTradingTime, type FeedMoment } from './feedSchedule';
+import { indexBySymbol } from '../market/indexBySymbol';
+import { getLatestTradingTime, type ScheduleInput } from './feedSchedule';
 
 export interface PolledQuote {
   quote: FeedQuote;
@@ -15,7 +15,7 @@ export interface PolledQuote {
   closeTime?: number;
 }
 
-function stampQuote(polled: PolledQuote, changeTime: number, { delayMin, holidays }: FeedMoment): SourceQuote {
+function stampQuote(polled: PolledQuote, changeTime: number, { delayMin, holidays }: ScheduleInput): SourceQuote {
   const { quote, kind, closeTime = Infinity } = polled;
   const asOf = getLatestTradingTime(kind, changeTime - delayMin * millisecondsInMinute, holidays);
   if (kind !== 'stock' || asOf <= closeTime) return { ...quote, asOf: Math.min(asOf, closeTime), delayMin };
@@ -25,18 +25,22 @@ function stampQuote(polled: PolledQuote, changeTime: number, { delayMin, holiday
 
 /**
  * Returns the feed's state after a successful poll. `asOf` follows the last change of any price on the feed: an
- * illiquid stock stays fresh, while a frozen feed, or a symbol that is no longer returned, grows old.
+ * illiquid stock stays fresh, while a frozen feed, or a symbol that is no longer returned, becomes stale.
  */
-export function mergePoll(state: FeedState, polledQuotes: readonly PolledQuote[], moment: FeedMoment): FeedState {
+export function mergePoll(
+  state: FeedState,
+  polledQuotes: readonly PolledQuote[],
+  scheduleInput: ScheduleInput,
+): FeedState {
   const quotes = indexBySymbol(state.quotes);
   let { changeTime } = state;
   for (const { quote, closeTime = Infinity } of polledQuotes) {
     const previousQuote = quotes.get(quote.symbol);
     if (previousQuote && hasSameFigures(previousQuote, quote)) continue;
-    changeTime = Math.max(changeTime, closeTime + moment.delayMin * millisecondsInMinute);
+    changeTime = Math.max(changeTime, closeTime + scheduleInput.delayMin * millisecondsInMinute);
   }
-  changeTime = Math.min(changeTime, moment.time);
+  changeTime = Math.min(changeTime, scheduleInput.time);
 
-  for (const polled of polledQuotes) quotes.set(polled.quote.symbol, stampQuote(polled, changeTime, moment));
+  for (const polled of polledQuotes) quotes.set(polled.quote.symbol, stampQuote(polled, changeTime, scheduleInput));
   return { feedName: state.feedName, changeTime, quotes: [...quotes.values()] };
 }

@@ -3,25 +3,25 @@ import type { Asset } from '@phin/core';
 import type { MarketFeed } from '../../adapters/market/marketFeed';
 import type { ServerContext } from '../../context';
 import { publishFeedState, type FeedState } from '../market/feedStates';
-import { getIdleStartTime, type FeedMoment } from './feedSchedule';
+import { getIdleStartTime, getScheduleInput, type ScheduleInput } from './feedSchedule';
 import { mergePoll } from './mergePoll';
 import { createQuoteSource } from './quoteSources';
 
 /** Returns the function that polls `feed` once, if this instance is the leader, and shares the result. */
 export function createQuotePoller(context: ServerContext, feed: MarketFeed): (signal: AbortSignal) => Promise<void> {
-  const { database, clock, leaderElection, logger, market } = context;
+  const { database, leaderElection, logger, market } = context;
   const pollAssets = createQuoteSource(context, feed);
   const pollTimes = new Map<string, number>();
   let state: FeedState | undefined;
   let isFailing = false;
 
   /** An asset is due until it has been polled once in the current idle period. */
-  function listDueAssets(moment: FeedMoment): Asset[] {
+  function listDueAssets(scheduleInput: ScheduleInput): Asset[] {
     return feed.kinds.flatMap((kind) => {
-      const idleStartTime = getIdleStartTime(kind, moment);
+      const idleStartTime = getIdleStartTime(kind, scheduleInput);
       return market.listAssets().filter((asset) => {
         const pollTime = pollTimes.get(asset.symbol) ?? 0;
-        return asset.kind === kind && !(idleStartTime <= pollTime && pollTime <= moment.time);
+        return asset.kind === kind && !(idleStartTime <= pollTime && pollTime <= scheduleInput.time);
       });
     });
   }
@@ -40,8 +40,8 @@ export function createQuotePoller(context: ServerContext, feed: MarketFeed): (si
       state = undefined;
       return;
     }
-    const moment = { time: clock.getTime(), delayMin: feed.delayMin, holidays: market.getHolidays() };
-    const assets = listDueAssets(moment);
+    const scheduleInput = getScheduleInput(context, feed);
+    const assets = listDueAssets(scheduleInput);
     if (assets.length === 0) return;
 
     const { results, errors } = await pollAssets(assets, signal);
@@ -50,9 +50,9 @@ export function createQuotePoller(context: ServerContext, feed: MarketFeed): (si
     if (polledQuotes.length > 0) {
       // A new leader continues from the stored state, so a restart does not make a frozen feed look fresh.
       state ??= market.findFeedState(feed.name) ?? { feedName: feed.name, changeTime: 0, quotes: [] };
-      state = mergePoll(state, polledQuotes, moment);
+      state = mergePoll(state, polledQuotes, scheduleInput);
       await publishFeedState(database, state);
     }
-    for (const { symbol } of results) pollTimes.set(symbol, moment.time);
+    for (const { symbol } of results) pollTimes.set(symbol, scheduleInput.time);
   };
 }

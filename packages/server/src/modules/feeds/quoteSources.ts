@@ -4,8 +4,9 @@ import { getBucketEnd, getBucketStart, type Asset } from '@phin/core';
 
 import { FeedRefusalError, type MarketFeed } from '../../adapters/market/marketFeed';
 import type { ServerContext } from '../../context';
-import { convertCandleToQuote, getTradingDayBounds } from '../market/buildQuote';
-import { indexBySymbol } from '../market/marketState';
+import { convertCandleToQuote } from '../market/buildQuote';
+import { indexBySymbol } from '../market/indexBySymbol';
+import { getTradingDayBounds } from '../market/tradingDayBounds';
 import type { PolledQuote } from './mergePoll';
 import { createPollRotation } from './pollRotation';
 

@@ -134,10 +134,10 @@ export class CsvRow<Column extends string> {
     if (Math.abs(parsed.value) > MAX_MAGNITUDE) throw createCellError(cell, 'is too large');
     if (parsed.value < 0 && !type.isSigned) throw createCellError(cell, 'is negative');
 
-    // Commas between fields suggest a decimal point, which settles "1,234" shares and a ratio of "1.234".
-    const isSettledByDelimiter =
+    // Commas between fields suggest a decimal point, which resolves "1,234" shares and a ratio of "1.234".
+    const isResolvedByDelimiter =
       parsed.decimalMark === 'ambiguous' && header.delimiter === ',' && cell.text.includes(type.isWhole ? ',' : '.');
-    if (!isSettledByDelimiter) detectors.decimalMark.observeCell(cell, parsed.decimalMark);
+    if (!isResolvedByDelimiter) detectors.decimalMark.observeCell(cell, parsed.decimalMark);
     return parsed.value;
   }
 }

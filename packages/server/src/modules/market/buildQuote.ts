@@ -1,16 +1,4 @@
-import {
-  calculatePriceLimits,
-  getBucketEnd,
-  getVietnamDayStart,
-  hasExchangeSessions,
-  hasTraded,
-  SESSION_START_MS,
-  type Asset,
-  type AssetKind,
-  type Candle,
-  type PriceLimits,
-  type Quote,
-} from '@phin/core';
+import { calculatePriceLimits, hasTraded, type Asset, type Candle, type PriceLimits, type Quote } from '@phin/core';
 
 import type { FeedQuote } from '../../adapters/market/marketFeed';
 
@@ -29,13 +17,6 @@ export function convertCandleToQuote(symbol: string, candle: Candle, previousClo
   const { o: open, h: high, l: low, c: last, v: volume } = candle;
   const limits = { referencePrice: null, ceilingPrice: null, floorPrice: null };
   return { symbol, last, open, high, low, volume, previousClose, ...limits };
-}
-
-/** Returns the first and last `asOf` that a quote of the daily candle at `t` can have. */
-export function getTradingDayBounds(t: number, kind: AssetKind): { openTime: number; closeTime: number } {
-  if (!hasExchangeSessions(kind)) return { openTime: t, closeTime: getBucketEnd(t, '1D', kind) - 1000 };
-  const dayStart = getVietnamDayStart(t);
-  return { openTime: dayStart + SESSION_START_MS.morning, closeTime: dayStart + SESSION_START_MS.closed };
 }
 
 function deriveLimits(asset: ListedAsset, officialReference: number | null, source: SourceQuote): PriceLimits | null {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
-import type { Asset, Candle, Holidays } from '@phin/core';
+import type { Asset, Candle } from '@phin/core';
 
 import type { Database } from '../../database/connection';
 import type { ImportedPrices } from './buildQuote';
@@ -59,9 +59,4 @@ export async function readListings(database: Database): Promise<Listing[]> {
       floorPrice: floor,
     })),
   }));
-}
-
-export async function readHolidays(database: Database): Promise<Holidays> {
-  const rows = await database.selectFrom('holidays').select('date').orderBy('date').execute();
-  return rows.map((row) => row.date);
 }

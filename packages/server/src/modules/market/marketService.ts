@@ -7,7 +7,8 @@ import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/ApiError';
 import { feedPolledEvent, marketDataChangedEvent } from './events';
 import { readFeedStates, sortFeedStates, type FeedState } from './feedStates';
-import { readHolidays, readListings } from './listings';
+import { readHolidays } from './holidays';
+import { readListings } from './listings';
 import { buildMarketState, findChangedQuotes, type MarketSources } from './marketState';
 import { readCandleHistory, type CandleHistory, type CandleQuery } from './storedCandles';
 

@@ -2,6 +2,7 @@ import { hasSameFigures, type Asset, type Holidays, type Quote } from '@phin/cor
 
 import type { SourceQuote } from './buildQuote';
 import type { FeedState } from './feedStates';
+import { indexBySymbol } from './indexBySymbol';
 import type { Listing } from './listings';
 import { resolveQuote } from './resolveQuote';
 
@@ -23,10 +24,6 @@ export interface MarketState extends MarketSources {
 
 const FAILOVER_LAG_MS = 60_000;
 const ISO_MINUTE_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
-
-export function indexBySymbol<Item extends { symbol: string }>(items: readonly Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [item.symbol, item]));
-}
 
 /** Takes each symbol from the first feed that has it, unless a later feed is ahead by more than the failover lag. */
 function selectFeedQuotes(feedStates: readonly FeedState[]): Map<string, SourceQuote> {

@@ -2,8 +2,9 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { getBucketStart, getVietnamDate, type AssetKind, type Candle, type Quote } from '@phin/core';
 
-import { buildQuote, convertCandleToQuote, getTradingDayBounds, type SourceQuote } from './buildQuote';
+import { buildQuote, convertCandleToQuote, type SourceQuote } from './buildQuote';
 import type { Listing } from './listings';
+import { getTradingDayBounds } from './tradingDayBounds';
 
 function repeatsCandle({ last, high, low, volume }: SourceQuote, { c, h, l, v }: Candle): boolean {
   return last === c && high === h && low === l && volume === v;

@@ -14,7 +14,7 @@ const LEADER_CHECK_INTERVAL_MS = 1_000;
 type PollContext = Pick<ServerContext, 'database' | 'clock' | 'market'>;
 
 /** Fetches a feed once, then tags and stores its entries. */
-export async function pollNewsFeed(context: PollContext, feed: NewsFeed, signal: AbortSignal): Promise<void> {
+async function pollNewsFeed(context: PollContext, feed: NewsFeed, signal: AbortSignal): Promise<void> {
   const { source, category } = feed;
   const fetchedEntries = await feed.fetchEntries(signal);
   const index = getTagIndex(context.market.listAssets());

@@ -83,6 +83,14 @@ describe('storeEntries', () => {
     await storePoll([{ guid: 'a', ...correction }], { time: NEXT_DAY });
 
     expect(await listItems(['FOX'])).toEqual([{ ...originalItem, ...correction }]);
+  });
+
+  it('removes a tag that a correction drops', async () => {
+    const { storePoll, listItems } = await createStore();
+    await storePoll([{}]);
+
+    await storePoll([{ symbols: ['FOX'] }]);
+
     expect(await listItems(['FPT'])).toEqual([]);
   });
 

@@ -4,8 +4,10 @@ import type { ScreenerBaselines } from './screenerBaselines';
 import type { QuotedStock } from './sessionStocks';
 
 const RSI_PERIOD = 14;
+const RSI_OVERSOLD_LEVEL = 30;
+const RSI_OVERBOUGHT_LEVEL = 70;
 const VOLUME_SPIKE_RATIO = 2;
-/** A dormant stock doubles its average with a single lot, so a spike also needs this many shares. */
+/** An illiquid stock doubles its average with a single lot, so a spike also needs this many shares. */
 const MIN_SPIKE_VOLUME = 100_000;
 
 /** Returns the symbols that match each screener. A stock without a baseline can only be at its ceiling or floor. */
@@ -30,8 +32,8 @@ export function screenStocks(stocks: readonly QuotedStock[], baselines: Screener
     if ((high ?? last) > baseline.yearHigh) symbols.yearHigh.push(symbol);
 
     const rsi = calculateRsi([...baseline.closes, last], RSI_PERIOD).at(-1) ?? NaN;
-    if (rsi < 30) symbols.rsiOversold.push(symbol);
-    if (rsi > 70) symbols.rsiOverbought.push(symbol);
+    if (rsi < RSI_OVERSOLD_LEVEL) symbols.rsiOversold.push(symbol);
+    if (rsi > RSI_OVERBOUGHT_LEVEL) symbols.rsiOverbought.push(symbol);
   }
   return symbols;
 }

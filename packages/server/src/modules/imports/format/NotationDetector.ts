@@ -1,7 +1,7 @@
 import { createCellError, describeCell, type Cell } from '../ImportError';
 import type { Detector } from './detector';
 
-export interface NotationQuestion<Notation extends string> {
+export interface NotationDefinition<Notation extends string> {
   optionName: string;
   /** The first is assumed until a value proves one. */
   notations: readonly [Notation, Notation];
@@ -15,7 +15,7 @@ export class NotationDetector<Notation extends string> implements Detector<Notat
   private firstAmbiguousCell: Cell | undefined;
 
   constructor(
-    private readonly question: NotationQuestion<Notation>,
+    private readonly definition: NotationDefinition<Notation>,
     private readonly optionValue: Notation | undefined,
   ) {}
 
@@ -26,11 +26,11 @@ export class NotationDetector<Notation extends string> implements Detector<Notat
 
   inferValue(): Notation {
     const [provenNotation] = this.firstProofs.keys();
-    return this.optionValue ?? provenNotation ?? this.question.notations[0];
+    return this.optionValue ?? provenNotation ?? this.definition.notations[0];
   }
 
   assertCertain(): void {
-    const { optionName, notations, descriptions } = this.question;
+    const { optionName, notations, descriptions } = this.definition;
     const notation = this.inferValue();
     const otherNotation = notation === notations[0] ? notations[1] : notations[0];
     const proof = this.firstProofs.get(notation);

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { StoredTimeframe } from '@phin/core';
 
 import { DATE_ORDERS, type DateOrder } from '../../../dates/parseDate';
-import { NotationDetector, type NotationQuestion } from './NotationDetector';
+import { NotationDetector, type NotationDefinition } from './NotationDetector';
 import { DECIMAL_MARKS, type DecimalMark } from './parseNumber';
 import { PriceUnitDetector, type StockPriceUnit } from './PriceUnitDetector';
 import { TimeframeDetector } from './TimeframeDetector';
@@ -23,13 +23,13 @@ export interface FormatDetectors {
   timeframe: TimeframeDetector;
 }
 
-const DECIMAL_MARK_QUESTION: NotationQuestion<DecimalMark> = {
+const DECIMAL_MARK_DEFINITION: NotationDefinition<DecimalMark> = {
   optionName: '--decimal-mark',
   notations: DECIMAL_MARKS,
   descriptions: { point: 'the notation 1,234.5', comma: 'the notation 1.234,5' },
 };
 
-const DATE_ORDER_QUESTION: NotationQuestion<DateOrder> = {
+const DATE_ORDER_DEFINITION: NotationDefinition<DateOrder> = {
   optionName: '--date-order',
   notations: DATE_ORDERS,
   descriptions: { dmy: 'the day first', mdy: 'the month first' },
@@ -37,8 +37,8 @@ const DATE_ORDER_QUESTION: NotationQuestion<DateOrder> = {
 
 export function createDetectors(options: Partial<FileFormat>): FormatDetectors {
   return {
-    decimalMark: new NotationDetector(DECIMAL_MARK_QUESTION, options.decimalMark),
-    dateOrder: new NotationDetector(DATE_ORDER_QUESTION, options.dateOrder),
+    decimalMark: new NotationDetector(DECIMAL_MARK_DEFINITION, options.decimalMark),
+    dateOrder: new NotationDetector(DATE_ORDER_DEFINITION, options.dateOrder),
     priceUnit: new PriceUnitDetector(options.priceUnit),
     timeframe: new TimeframeDetector(options.timeframe),
   };

@@ -2,7 +2,7 @@ import type { NumberSuffixes } from './parseNumber';
 
 export interface NumberType {
   isSigned: boolean;
-  /** Whether such values usually have no fraction, which makes "1.234" doubtful. */
+  /** Whether such values usually have no fraction, which makes "1.234" ambiguous. */
   isWhole: boolean;
   suffixes: NumberSuffixes;
 }

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { CANDLE_HEADER, writeCsvFile } from '../../../testing/importFixtures';
 import { connectTestDatabase } from '../../../testing/testDatabase';
-import { readHolidays } from '../../market/listings';
+import { readHolidays } from '../../market/holidays';
 import { importHolidays } from './importHolidays';
 
 describe('importHolidays', () => {

@@ -11,7 +11,7 @@ const NULL_FIELD_LENGTH = -1;
 /** Exceeds any row, since `CsvRow` limits the length of a text. */
 const MAX_ROW_BYTES = 16 * 1024;
 
-/** Encodes rows in COPY's binary format, which spares printing each number here and parsing it in PostgreSQL. */
+/** Encodes rows in COPY's binary format, which avoids formatting each number here and parsing it in PostgreSQL. */
 export class CopyWriter {
   private buffer = Buffer.alloc(2 * MAX_ROW_BYTES);
   /** Writes a number several times faster than the methods of `buffer`. */

@@ -5,7 +5,7 @@ import type { Database } from '../../../database/connection';
 
 const UNIQUE_VIOLATION = '23505';
 
-/** Runs `insertRows`. If that meets a duplicate key, undoes it and returns null, and the transaction stays usable. */
+/** Runs `insertRows`. On a duplicate key, undoes it and returns null, and the transaction stays usable. */
 export async function attemptInsert<Result>(
   transaction: Database,
   insertRows: () => Promise<Result>,

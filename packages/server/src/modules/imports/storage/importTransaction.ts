@@ -1,8 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import { sql } from 'kysely';
 import type pg from 'pg';
 
-import type { Database } from '../../../database/connection';
-import type { Tables } from '../../../database/tables';
+import { createQueryBuilder, type Database } from '../../../database/connection';
 
 /** Two views of one connection. Kysely does not expose its client, which COPY needs. */
 export interface ImportTransaction {
@@ -18,10 +17,7 @@ export async function runImportTransaction<Result>(
   const client = await pool.connect();
   // Kysely releases `client` to `pool` when the transaction ends.
   const singleClientPool = { connect: () => Promise.resolve(client), end: () => Promise.resolve() };
-  const database = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: singleClientPool }),
-    plugins: [new CamelCasePlugin()],
-  });
+  const database = createQueryBuilder(singleClientPool);
   return database.transaction().execute(async (transaction) => {
     await sql`
       SELECT pg_advisory_xact_lock(hashtext('phin_import')),

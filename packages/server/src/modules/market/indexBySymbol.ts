@@ -1,0 +1,3 @@
+export function indexBySymbol<Item extends { symbol: string }>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.symbol, item]));
+}
