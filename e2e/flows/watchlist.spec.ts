@@ -51,14 +51,11 @@ test('Undo restores a row that was swiped away', async ({ page, backend, t }) =>
 test('dragging a handle reorders the list', async ({ page, backend, t }) => {
   const getLists = await openBanks({ page, backend, t });
   await page.getByRole('button', { name: 'Edit' }).tap();
-  const handle = page.getByRole('button', { name: 'Reorder VCB' });
 
-  // A drag that starts just after the editor opens can be ignored, and nothing on screen shows when it is ready.
-  await expect(async () => {
-    const endDrag = await startDrag(handle, { x: 0, y: 125 });
-    await endDrag();
-    await expect.poll(getLists, { timeout: 3_000 }).toEqual({ Banks: ['BID', 'CTG', 'VCB'] });
-  }).toPass({ timeout: 30_000 });
+  const endDrag = await startDrag(page.getByRole('button', { name: 'Reorder VCB' }).locator('svg'), { x: 0, y: 125 });
+  await endDrag();
+
+  await expect.poll(getLists).toEqual({ Banks: ['BID', 'CTG', 'VCB'] });
 });
 
 test('an edit made offline survives a restart and then syncs', async ({ page, backend, t, warnings }) => {

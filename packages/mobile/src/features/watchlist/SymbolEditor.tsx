@@ -37,6 +37,8 @@ export function SymbolEditor({ watchlist }: { watchlist: Watchlist }): ReactElem
         scrollableRef={scrollViewRef}
         customHandle
         dragActivationDelay={0}
+        // Activation takes two frames even without a delay. The default of 5 points cancels a fast drag in that time.
+        dragActivationFailOffset={Infinity}
         overDrag="vertical"
         enableActiveItemSnap={false}
         activeItemScale={1}

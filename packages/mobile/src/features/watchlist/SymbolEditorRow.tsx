@@ -1,20 +1,18 @@
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Sortable from 'react-native-sortables';
 
 import { getDisplaySymbol } from '@phin/core';
 
 import { useLocale } from '../../i18n';
 import { createThemedStyles, SPACING } from '../../theme';
-import { Icon, IconButton, Text } from '../../ui';
-import { ASSET_ROW_HEIGHT, getShortAssetName, useAsset } from '../market';
+import { IconButton, Text } from '../../ui';
+import { getShortAssetName, useAsset } from '../market';
+import { DragHandle } from './DragHandle';
 
 interface SymbolEditorRowProps {
   symbol: string;
-  /** A screen reader's alternative to dragging. */
   onMove: (offset: -1 | 1) => void;
   onRemove: () => void;
 }
@@ -42,21 +40,7 @@ export function SymbolEditorRow({ symbol, onMove, onRemove }: SymbolEditorRowPro
           {asset ? getShortAssetName(asset, locale) : t('market:noData')}
         </Text>
       </View>
-      <Sortable.Handle>
-        <View
-          accessible
-          role="button"
-          aria-label={t('reorderSymbol', { symbol: displaySymbol })}
-          accessibilityActions={[
-            { name: 'moveUp', label: t('moveUp') },
-            { name: 'moveDown', label: t('moveDown') },
-          ]}
-          onAccessibilityAction={({ nativeEvent }) => onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)}
-          style={styles.handle}
-        >
-          <Icon icon={GripVertical} color="textSecondary" />
-        </View>
-      </Sortable.Handle>
+      <DragHandle label={t('reorderSymbol', { symbol: displaySymbol })} onMove={onMove} />
     </View>
   );
 }
@@ -64,5 +48,4 @@ export function SymbolEditorRow({ symbol, onMove, onRemove }: SymbolEditorRowPro
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.xs, backgroundColor: colors.background },
   names: { flex: 1, paddingVertical: SPACING.xs },
-  handle: { alignItems: 'center', justifyContent: 'center', height: ASSET_ROW_HEIGHT, paddingHorizontal: SPACING.lg },
 }));
