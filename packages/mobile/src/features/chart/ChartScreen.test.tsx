@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getCandlesRoute } from '@phin/core';
 
@@ -86,5 +86,25 @@ describe('ChartScreen', () => {
 
     expect(screen.getByText(/^Offline – as of 10:0\d$/)).toBeOnTheScreen();
     expect(getPlotProps().series.candles.c).toEqual([100_000, 101_000]);
+  });
+});
+
+describe('a top bar with 546 points of buttons', () => {
+  it.each([
+    { width: 260, offset: 0, expectedLabels: ['More tools'] },
+    { width: 260, offset: 150, expectedLabels: ['More timeframes', 'More tools'] },
+    { width: 260, offset: 286, expectedLabels: ['More timeframes'] },
+    { width: 640, offset: 0, expectedLabels: [] },
+  ])('offers $expectedLabels at width $width and offset $offset', async ({ width, offset, expectedLabels }) => {
+    await renderLoadedChart('FPT');
+    const scrollView = screen.UNSAFE_getByProps({ horizontal: true });
+
+    fireEvent(scrollView, 'layout', { nativeEvent: { layout: { width } } });
+    fireEvent(scrollView, 'contentSizeChange', 546);
+    fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { x: offset } } });
+
+    expect(screen.queryAllByLabelText(/^More /).map((button) => button.props.accessibilityLabel as string)).toEqual(
+      expectedLabels,
+    );
   });
 });

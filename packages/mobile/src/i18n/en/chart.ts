@@ -5,6 +5,7 @@ export const chart: Translation<typeof source> = {
   changeSymbol: 'Change symbol',
   changeSymbolFrom: 'Change symbol, now {{symbol}}',
   redo: 'Redo',
+  scrollButtons: { left: 'More timeframes', right: 'More tools' },
   timeframes: {
     '1m': '1 minute',
     '5m': '5 minutes',
@@ -56,7 +57,7 @@ export const chart: Translation<typeof source> = {
     description: 'Compare the % change of {{symbol}} with up to {{max}} symbols, from the first candle in view.',
     add: 'Add symbol',
     remove: 'Remove {{symbol}}',
-    refusals: {
+    errors: {
       limit: 'You can compare up to {{max}} symbols. Remove one first.',
       duplicate: 'That symbol is already on the chart.',
     },

@@ -2,6 +2,7 @@ export const chart = {
   changeSymbol: 'Đổi mã',
   changeSymbolFrom: 'Đổi mã, đang xem {{symbol}}',
   redo: 'Làm lại',
+  scrollButtons: { left: 'Khung thời gian khác', right: 'Công cụ khác' },
   timeframes: {
     '1m': '1 phút',
     '5m': '5 phút',
@@ -16,7 +17,7 @@ export const chart = {
     message: 'Mã này không tồn tại hoặc đã hủy niêm yết.',
   },
   noCandles: {
-    title: 'Chưa có nến {{timeframe}} của {{symbol}}',
+    title: '{{symbol}} chưa có dữ liệu khung {{timeframe}}',
     message: 'Hãy chọn khung thời gian hoặc mã khác.',
     showDaily: 'Xem nến ngày',
   },
@@ -29,7 +30,7 @@ export const chart = {
     newsMarker: 'T',
     fundMarker: 'Q',
     volume: 'Khối lượng',
-    foreignFlow: 'Khối ngoại ròng',
+    foreignFlow: 'Khối ngoại mua ròng',
     alert: 'Cảnh báo',
     scrollToLatest: 'Về nến mới nhất',
     createAlert: 'Tạo cảnh báo tại giá này',
@@ -53,7 +54,7 @@ export const chart = {
     description: 'So sánh mức tăng giảm của {{symbol}} với tối đa {{max}} mã, tính từ nến đầu tiên đang hiển thị.',
     add: 'Thêm mã',
     remove: 'Bỏ {{symbol}}',
-    refusals: {
+    errors: {
       limit: 'Chỉ so sánh được tối đa {{max}} mã. Hãy bỏ bớt một mã trước.',
       duplicate: 'Mã này đã có trên biểu đồ.',
     },

@@ -28,8 +28,8 @@ export function CompareSheet({ isOpen, mainSymbol, comparisons, onChange, onClos
   const { scheme } = useTheme();
   const { assetBySymbol } = useAssetCatalog();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [refusal, setRefusal] = useState<'limit' | 'duplicate' | null>(null);
-  if (!isOpen && refusal) setRefusal(null);
+  const [validationError, setValidationError] = useState<'limit' | 'duplicate' | null>(null);
+  if (!isOpen && validationError) setValidationError(null);
 
   const symbols = comparisons.map(({ symbol }) => symbol);
   const chartedSymbols = [mainSymbol, ...symbols];
@@ -39,18 +39,18 @@ export function CompareSheet({ isOpen, mainSymbol, comparisons, onChange, onClos
   );
 
   function changeSymbols(nextSymbols: string[]): void {
-    setRefusal(null);
+    setValidationError(null);
     onChange(nextSymbols);
   }
 
   function addSymbol(symbol: string): void {
-    if (isFull) setRefusal('limit');
-    else if (chartedSymbols.includes(symbol)) setRefusal('duplicate');
+    if (isFull) setValidationError('limit');
+    else if (chartedSymbols.includes(symbol)) setValidationError('duplicate');
     else changeSymbols([...symbols, symbol]);
   }
 
   function openPicker(): void {
-    if (isFull) setRefusal('limit');
+    if (isFull) setValidationError('limit');
     else setIsPickerOpen(true);
   }
 
@@ -77,8 +77,8 @@ export function CompareSheet({ isOpen, mainSymbol, comparisons, onChange, onClos
             ))}
           </ChipRow>
         )}
-        {refusal && (
-          <Banner tone="warning" message={t(`compare.refusals.${refusal}`, { max: MAX_COMPARE_SYMBOL_COUNT })} />
+        {validationError && (
+          <Banner tone="warning" message={t(`compare.errors.${validationError}`, { max: MAX_COMPARE_SYMBOL_COUNT })} />
         )}
         <PaddedView>
           <Button variant="secondary" icon={Search} label={t('compare.add')} onPress={openPicker} />

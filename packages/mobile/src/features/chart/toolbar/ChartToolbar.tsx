@@ -3,9 +3,9 @@ import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import Layers from 'lucide-react-native/icons/layers';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { TIMEFRAMES, type Timeframe } from '@phin/core';
 
@@ -13,6 +13,8 @@ import { MIN_TOUCH_SIZE } from '../../../theme';
 import { Divider } from '../../../ui';
 import type { DrawingEditor } from '../drawings/useDrawingEditor';
 import { BarButton } from './BarButton';
+import { BarScroller } from './BarScroller';
+import { SCROLL_BUTTON_WIDTH } from './ScrollButton';
 
 const SHEET_BUTTONS = [
   { name: 'indicators', icon: ChartSpline },
@@ -22,8 +24,8 @@ const SHEET_BUTTONS = [
 
 export type ChartSheetName = (typeof SHEET_BUTTONS)[number]['name'];
 
-/** How much of the preceding timeframe stays visible, to show that the bar scrolls. */
-const SCROLL_MARGIN = 34;
+/** The left scroll button may cover the 6 points of padding around the selected timeframe. */
+const TIMEFRAME_INSET = SCROLL_BUTTON_WIDTH - 6;
 
 interface ChartToolbarProps {
   timeframe: Timeframe;
@@ -37,27 +39,17 @@ export function ChartToolbar(props: ChartToolbarProps): ReactElement {
   const { timeframe, openSheetName, editor, onSelectTimeframe, onOpenSheet } = props;
   const { t } = useTranslation(['chart', 'common']);
   const { width, height } = useWindowDimensions();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const [contentWidth, setContentWidth] = useState(0);
   const isLandscape = width > height;
 
   // A portrait bar shows half of its buttons: undo and redo while drawing, otherwise those from the timeframe on.
-  const scrollToRelevantButtons = useEffectEvent(() => {
-    const x = Math.max(0, TIMEFRAMES.indexOf(timeframe) * MIN_TOUCH_SIZE - SCROLL_MARGIN);
-    if (editor.isRailOpen) scrollViewRef.current?.scrollToEnd();
-    else scrollViewRef.current?.scrollTo({ x: isLandscape ? 0 : x });
-  });
-  useEffect(() => {
-    if (contentWidth > 0) scrollToRelevantButtons();
-  }, [contentWidth, editor.isRailOpen]);
+  const targetOffsets = {
+    drawing: Infinity,
+    timeframe: isLandscape ? 0 : TIMEFRAMES.indexOf(timeframe) * MIN_TOUCH_SIZE - TIMEFRAME_INSET,
+  };
+  const targetKey = editor.isRailOpen ? 'drawing' : 'timeframe';
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      onContentSizeChange={(nextWidth) => setContentWidth(nextWidth)}
-    >
+    <BarScroller targetKey={targetKey} targetOffset={targetOffsets[targetKey]}>
       {TIMEFRAMES.map((option) => (
         <BarButton
           key={option}
@@ -81,6 +73,6 @@ export function ChartToolbar(props: ChartToolbarProps): ReactElement {
       <Divider isVertical />
       <BarButton icon={Undo} label={t('common:undo')} isDisabled={!editor.canUndo} onPress={editor.undo} />
       <BarButton icon={Redo} label={t('redo')} isDisabled={!editor.canRedo} onPress={editor.redo} />
-    </ScrollView>
+    </BarScroller>
   );
 }
