@@ -13,12 +13,15 @@ import { getShortAssetName } from './assetNames';
 import { AssetTag } from './AssetTag';
 import { useAssetCatalog } from './marketContexts';
 import { QuoteColumns } from './QuoteColumns';
+import type { QuoteFigures } from './quotes/quoteStore';
 import { useQuoteFigures } from './useQuote';
 
 export const ASSET_ROW_HEIGHT = 56;
 
 interface AssetRowProps {
   symbol: string;
+  /** Shown in place of the live quote. The symbol is still streamed. */
+  sampledQuote?: QuoteFigures;
   /** Defaults to opening the profile. */
   onPress?: (symbol: string) => void;
   /** Whether a long press opens the chart. */
@@ -37,6 +40,7 @@ interface AssetRowProps {
 
 export const AssetRow = memo(function AssetRow({
   symbol,
+  sampledQuote,
   onPress,
   canOpenChart = true,
   onOpenChart,
@@ -51,7 +55,8 @@ export const AssetRow = memo(function AssetRow({
   const navigation = useNavigation();
   const { haptics } = useServices();
   const catalog = useAssetCatalog();
-  const quote = useQuoteFigures(symbol);
+  const liveQuote = useQuoteFigures(symbol);
+  const quote = sampledQuote ?? liveQuote;
   const asset = catalog.assetBySymbol.get(symbol);
   const isUnknown = catalog.data !== undefined && !asset;
   const displaySymbol = getDisplaySymbol(symbol);

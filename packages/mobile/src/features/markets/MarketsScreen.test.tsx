@@ -84,6 +84,16 @@ describe('MarketsScreen', () => {
     expect(screen.UNSAFE_getByProps({ keyExtractor: String }).props.data).toEqual(['ACV', 'HPG', 'FPT', 'VCB']);
   });
 
+  it('does not show a streamed price before the sorted list moves its row', async () => {
+    await renderMarkets();
+    await userEvent.press(screen.getByRole('button', { name: 'Sort by price' }));
+    const quotes = [createTestQuote({ symbol: 'VCB', last: 150_000 })];
+
+    act(() => TestWebSocket.getLatest().receiveMessage({ type: 'quotes', quotes }));
+
+    expect(screen.getByRole('button', { name: /^VCB/ })).toHaveTextContent(/59,400/);
+  });
+
   it('explains an exchange without stocks', async () => {
     await renderMarkets();
 
@@ -100,12 +110,19 @@ describe('MarketsScreen', () => {
     expect(getCurrentRoute()).toEqual({ name: 'AssetProfile', params: { symbol: 'FPT' } });
   });
 
-  it('opens the chart with a haptic on a long press', async () => {
-    const { getCurrentRoute, services } = await renderMarkets();
+  it('opens the chart on a long press', async () => {
+    const { getCurrentRoute } = await renderMarkets();
 
     fireEvent(screen.getByText('FPT'), 'longPress');
 
     expect(getCurrentRoute()).toEqual({ name: 'Chart', params: { symbol: 'FPT' } });
+  });
+
+  it('triggers a haptic on a long press', async () => {
+    const { services } = await renderMarkets();
+
+    fireEvent(screen.getByText('FPT'), 'longPress');
+
     expect(services.haptics.trigger).toHaveBeenCalledWith('longPress');
   });
 

@@ -1,10 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 
 import { TabScreen } from '../../navigation';
 import { QueryState, useRefreshControl } from '../../ui';
-import { AssetRow, useQuoteSnapshot } from '../market';
+import { AssetRow, useQuoteSnapshot, type QuoteFigures } from '../market';
 import { WatchButton } from '../watchlist/WatchButton';
 import { ColumnHeaders } from './ColumnHeaders';
 import { EmptyMarket } from './EmptyMarket';
@@ -13,9 +13,9 @@ import { DEFAULT_FILTER, DEFAULT_SORT, type MarketSort } from './marketList';
 import { MarketSummary } from './MarketSummary';
 import { useMarketSymbols } from './useMarketSymbols';
 
-function renderRow({ item: symbol }: { item: string }): ReactElement {
-  return <AssetRow symbol={symbol} isSingleKindList trailing={<WatchButton symbol={symbol} />} />;
-}
+const MarketRow = memo(function MarketRow({ symbol, quote }: { symbol: string; quote?: QuoteFigures }): ReactElement {
+  return <AssetRow symbol={symbol} sampledQuote={quote} isSingleKindList trailing={<WatchButton symbol={symbol} />} />;
+});
 
 export function MarketsScreen(): ReactElement {
   const [filter, setFilter] = useState(DEFAULT_FILTER);
@@ -30,7 +30,7 @@ export function MarketsScreen(): ReactElement {
 
   function changeSort(nextSort: MarketSort): void {
     setSort(nextSort);
-    // The snapshot can be a minute behind the streamed figures, which would then look out of order.
+    // Only the visible rows are streamed. The snapshot, which ranks the others, can be a minute old.
     void refetchQuotes({ cancelRefetch: false });
   }
 
@@ -43,7 +43,7 @@ export function MarketsScreen(): ReactElement {
         ref={listRef}
         data={symbols.data}
         keyExtractor={String}
-        renderItem={renderRow}
+        renderItem={({ item }) => <MarketRow symbol={item} quote={symbols.quoteSample?.get(item)} />}
         refreshControl={refreshControl}
         // Otherwise the list would scroll after its first row when the order changes.
         maintainVisibleContentPosition={{ disabled: true }}

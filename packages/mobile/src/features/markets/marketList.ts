@@ -1,4 +1,6 @@
-import { getDisplayPrice, type Asset, type Exchange, type Quote, type Screener } from '@phin/core';
+import { getDisplayPrice, type Asset, type Exchange, type Screener } from '@phin/core';
+
+import type { QuoteFigures } from '../market';
 
 export const MARKET_SEGMENTS = ['stock', 'crypto', 'commodity'] as const;
 
@@ -21,7 +23,7 @@ export const DEFAULT_FILTER: MarketFilter = { kind: 'stock', exchange: null, scr
 /** Volume would put penny stocks and the cheapest coins first. */
 export const DEFAULT_SORT: MarketSort = { key: 'tradedValue', isAscending: false };
 
-const SORT_VALUE_GETTERS: Record<Exclude<MarketSort['key'], 'symbol'>, (quote: Quote) => number | null> = {
+const SORT_VALUE_GETTERS: Record<Exclude<MarketSort['key'], 'symbol'>, (quote: QuoteFigures) => number | null> = {
   price: getDisplayPrice,
   volume: (quote) => quote.volume,
   change: (quote) => quote.changePct,
@@ -53,7 +55,7 @@ export function filterAssets(
 export function sortSymbols(
   symbols: readonly string[],
   { key, isAscending }: MarketSort,
-  quotes: readonly Quote[],
+  quotes: readonly QuoteFigures[],
 ): string[] {
   if (key === 'symbol') return isAscending ? [...symbols].sort() : [...symbols].sort().reverse();
 

@@ -7,12 +7,14 @@ import { listScreenersRoute } from '@phin/core';
 import { useApi } from '../../api';
 import { useAssetCatalog, useQuoteSnapshot } from '../market';
 import { filterAssets, sortSymbols, type MarketFilter, type MarketSort } from './marketList';
-import { useSampledQuotes } from './useSampledQuotes';
+import { useSampledQuotes, type QuoteSample } from './useSampledQuotes';
 
 const SCREENER_REFETCH_INTERVAL_MS = 30_000;
 
 interface MarketSymbols {
   data: string[] | undefined;
+  /** The figures that `data` is sorted by. Rows show these, so that no row contradicts the order. */
+  quoteSample: QuoteSample | undefined;
   dataUpdatedAt: number;
   error: unknown;
   refetch: () => Promise<unknown>;
@@ -24,7 +26,7 @@ export function useMarketSymbols(filter: MarketFilter, sort: MarketSort): Market
   const catalog = useAssetCatalog();
   const snapshot = useQuoteSnapshot();
   const isFocused = useIsFocused();
-  const quotes = useSampledQuotes(snapshot.data, isFocused && sort.key !== 'symbol' && sort.key !== 'tradedValue');
+  const quoteSample = useSampledQuotes(snapshot.data, sort.key !== 'symbol' && sort.key !== 'tradedValue');
   const screeners = useQuery({
     queryKey: ['screeners'],
     queryFn: ({ signal }) => api.callRoute(listScreenersRoute, { signal }),
@@ -34,14 +36,16 @@ export function useMarketSymbols(filter: MarketFilter, sort: MarketSort): Market
 
   const symbols = useMemo(() => {
     const screenerSymbols = filter.screener === null ? [] : screeners.data?.screeners[filter.screener];
+    const quotes = quoteSample ? [...quoteSample.values()] : snapshot.data?.quotes;
     if (!catalog.data || !quotes || !screenerSymbols) return undefined;
     const filteredSymbols = filterAssets(catalog.data, filter, screenerSymbols).map((asset) => asset.symbol);
     return sortSymbols(filteredSymbols, sort, quotes);
-  }, [catalog.data, quotes, screeners.data, filter, sort]);
+  }, [catalog.data, quoteSample, snapshot.data, screeners.data, filter, sort]);
 
   const queries = filter.screener === null ? [catalog, snapshot] : [catalog, snapshot, screeners];
   return {
     data: symbols,
+    quoteSample,
     dataUpdatedAt: snapshot.dataUpdatedAt,
     error: queries.find((query) => query.data === undefined && query.error)?.error,
     refetch: () => Promise.all(queries.map((query) => query.refetch())),

@@ -1,26 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import type { Quote } from '@phin/core';
-
-import type { QuoteSnapshot } from '../market';
+import type { QuoteFigures, QuoteSnapshot } from '../market';
 import { useQuoteSource } from '../market/marketContexts';
 
 /** Sorting on every streamed quote would keep the rows moving under the user's finger. */
-const SAMPLE_INTERVAL_MS = 5_000;
+const SAMPLE_INTERVAL_MS = 3_000;
 
-/** The quotes of `snapshot`. While `isSampling`, they are replaced at intervals by those streamed since. */
-export function useSampledQuotes(snapshot: QuoteSnapshot | undefined, isSampling: boolean): Quote[] | undefined {
+export type QuoteSample = ReadonlyMap<string, QuoteFigures>;
+
+/** The latest figures of every symbol in `snapshot`, read at intervals. Undefined unless `isSampling`. */
+export function useSampledQuotes(snapshot: QuoteSnapshot | undefined, isSampling: boolean): QuoteSample | undefined {
   const { store } = useQuoteSource();
-  const [sample, setSample] = useState<{ snapshot: QuoteSnapshot; quotes: Quote[] } | null>(null);
+  const isFocused = useIsFocused();
+  const [sample, setSample] = useState<QuoteSample>();
+  if (!isSampling && sample) setSample(undefined);
 
   useEffect(() => {
-    if (!snapshot || !isSampling) return;
-    const takeSample = (): void =>
-      setSample({ snapshot, quotes: snapshot.quotes.map((quote) => store.getEntry(quote.symbol)?.quote ?? quote) });
+    if (!snapshot || !isSampling || !isFocused) return;
+    const { quotes } = snapshot;
+
+    function takeSample(): void {
+      setSample(new Map(quotes.map((quote) => [quote.symbol, store.getEntry(quote.symbol)?.figures ?? quote])));
+    }
+
     takeSample();
     const timer = setInterval(takeSample, SAMPLE_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [store, snapshot, isSampling]);
+  }, [store, snapshot, isSampling, isFocused]);
 
-  return sample && sample.snapshot === snapshot ? sample.quotes : snapshot?.quotes;
+  return sample;
 }
