@@ -6,7 +6,7 @@ export const alerts = {
   delete: 'Xóa cảnh báo {{symbol}}: {{condition}}',
   operators: { above: 'Giá tăng tới', below: 'Giá giảm về' },
   currentPrice: 'Giá hiện tại {{price}}',
-  fired: 'Đã báo lúc {{time}} ở giá {{price}}',
+  fired: 'Chạm {{price}} lúc {{time}}',
   firedCount: '{{alertCount}} cảnh báo giá đã chạm ngưỡng',
   view: 'Xem',
   form: {
@@ -15,7 +15,7 @@ export const alerts = {
     price: 'Mức giá',
     units: { VND: 'đồng', USD: 'USD', points: 'điểm' },
     distance: '{{percent}} so với giá hiện tại',
-    alreadyReached: 'Giá hiện tại đã qua mức này, nên Phin sẽ báo ngay khi có giá mới.',
+    alreadyReached: 'Giá hiện tại đã qua mức này nên Phin sẽ báo ngay khi có giá mới.',
     hint: 'Cảnh báo tự tắt sau khi đã báo một lần.',
     errors: {
       empty: 'Hãy nhập mức giá.',
@@ -35,7 +35,7 @@ export const alerts = {
     list: 'Cảnh báo của tôi',
     activeCount: '{{activeCount}} đang bật',
     notifications: 'Thông báo',
-    permissions: { granted: 'Đã cho phép', denied: 'Đang tắt', undetermined: 'Chưa cấp quyền' },
+    permissions: { granted: 'Đang bật', denied: 'Đang tắt', undetermined: 'Chưa cấp quyền' },
     allow: 'Cho phép',
     openSettings: 'Mở cài đặt',
     email: 'Báo qua email',

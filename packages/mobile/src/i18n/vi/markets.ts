@@ -16,7 +16,7 @@ export const markets = {
     },
     volumeSpike: {
       label: 'Khối lượng đột biến',
-      description: 'KL từ 2 lần trung bình',
+      description: 'KL gấp đôi bình quân trở lên',
     },
     yearHigh: {
       label: 'Đỉnh 52 tuần',

@@ -34,7 +34,7 @@ export const profile = {
     label: '{{title}}: từ {{low}} đến {{high}}',
   },
   figures: {
-    title: 'Thông tin chính',
+    title: 'Thông tin cơ bản',
     open: 'Giá mở cửa',
     volume: 'Khối lượng',
     marketCap: 'Vốn hóa',

@@ -1,6 +1,6 @@
 export const search = {
   placeholder: 'Mã hoặc tên, ví dụ FPT, Hòa Phát',
-  recent: 'Tìm gần đây',
+  recent: 'Tìm kiếm gần đây',
   clearRecent: 'Xóa lịch sử',
   mostTraded: 'Giao dịch nhiều nhất',
   noResults: {

@@ -28,12 +28,12 @@ export const settings = {
   about: { title: 'Về Phin', version: 'Phiên bản' },
   disclaimer: {
     title: 'Miễn trừ trách nhiệm',
-    summary: 'Phin không đưa ra lời khuyên đầu tư',
+    summary: 'Thông tin chỉ mang tính tham khảo',
     advice:
-      'Phin cung cấp thông tin nhằm mục đích giáo dục và tham khảo. Các nội dung này không phải là lời khuyên đầu tư cá nhân hay khuyến nghị mua, bán.',
+      'Thông tin trên Phin chỉ để tìm hiểu và tham khảo, không phải là tư vấn đầu tư cá nhân hay khuyến nghị mua bán.',
     accuracy:
-      'Giá và tin tức có thể chậm hoặc sai lệch. Phân tích AI và báo cáo cộng đồng có thể chứa lỗi. Hãy đối chiếu với nguồn chính thức trước khi quyết định.',
-    risk: 'Đầu tư luôn có rủi ro mất vốn, và kết quả trong quá khứ không bảo đảm cho tương lai. Bạn tự chịu trách nhiệm về quyết định của mình.',
+      'Giá và tin tức có thể chậm hoặc sai lệch. Phân tích AI và báo cáo cộng đồng có thể có sai sót. Hãy đối chiếu với nguồn chính thức trước khi quyết định.',
+    risk: 'Đầu tư luôn có rủi ro mất vốn. Kết quả quá khứ không bảo đảm lợi nhuận tương lai. Bạn tự chịu trách nhiệm về quyết định của mình.',
   },
   signOut: {
     action: 'Đăng xuất',

@@ -46,6 +46,6 @@ export const watchlist = {
   },
   guest: {
     title: 'Theo dõi các mã bạn quan tâm',
-    message: 'Gom cổ phiếu, crypto và hàng hóa vào danh mục riêng, đồng bộ trên mọi điện thoại.',
+    message: 'Gom cổ phiếu, crypto và hàng hóa vào danh mục riêng, đồng bộ trên mọi thiết bị.',
   },
 } as const;
