@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAndroidBack } from '../useAndroidBack';
 import { Overlay } from './Overlay';
-import { ANIMATION_DURATION_MS, SheetPanel, type SheetProps } from './SheetPanel';
+import { SheetPanel, type SheetProps } from './SheetPanel';
 
 /**
  * A bottom sheet. Its content mounts on opening, outside the screen's React tree: it has the app's providers and
@@ -25,17 +25,10 @@ export function Sheet(props: SheetProps): ReactElement | null {
     return () => Keyboard.dismiss();
   }, [isVisible]);
 
-  const isClosing = !isVisible && visibleProps !== null;
-  useEffect(() => {
-    if (!isClosing) return;
-    const timer = setTimeout(() => setVisibleProps(null), ANIMATION_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [isClosing]);
-
   if (!visibleProps) return null;
   return (
     <Overlay>
-      <SheetPanel {...visibleProps} isOpen={isVisible} />
+      <SheetPanel {...visibleProps} isOpen={isVisible} onHidden={() => setVisibleProps(null)} />
     </Overlay>
   );
 }

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,9 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, RADII, SPACING } from '../../theme';
 import { SheetHeader, SheetHeaderContext } from './SheetHeader';
 
-export const ANIMATION_DURATION_MS = 220;
+const ANIMATION_DURATION_MS = 220;
 const ANIMATION = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 const FULL_HEIGHT = ['100%'];
+const CLOSED_INDEX = -1;
 
 export interface SheetProps {
   isOpen: boolean;
@@ -25,18 +26,34 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-export function SheetPanel(props: SheetProps): ReactElement {
+interface SheetPanelProps extends SheetProps {
+  /** Called after `isOpen` became false, once the panel is off screen. */
+  onHidden: () => void;
+}
+
+export function SheetPanel(props: SheetPanelProps): ReactElement {
   const { isOpen, onClose, title, header, isFullHeight = false, canDragToClose = true, children } = props;
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const animatedIndex = useSharedValue(-1);
+  const animatedIndex = useSharedValue(CLOSED_INDEX);
   const backdropOpacity = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
   const sheetRef = useRef<BottomSheet>(null);
 
+  const reportHidden = useEffectEvent(props.onHidden);
+
   useEffect(() => {
-    if (isOpen) sheetRef.current?.snapToIndex(0);
-    else sheetRef.current?.close();
-  }, [isOpen]);
+    if (isOpen) {
+      sheetRef.current?.snapToIndex(0);
+    } else if (animatedIndex.get() === CLOSED_INDEX) {
+      // After a drag down, or before its first layout, the panel has no closing animation to wait for.
+      reportHidden();
+    } else {
+      sheetRef.current?.close();
+      // The library's `onClose` is not called when a keyboard event interrupts the animation.
+      const timer = setTimeout(reportHidden, ANIMATION_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isOpen, animatedIndex]);
 
   function closeIfOpen(): void {
     if (isOpen) onClose();
