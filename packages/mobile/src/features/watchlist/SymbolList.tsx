@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
 
 import type { Watchlist } from '@phin/core';
 
@@ -14,8 +15,12 @@ interface SymbolListProps {
 
 export function SymbolList({ watchlist, onRefresh }: SymbolListProps): ReactElement {
   const removeWithUndo = useRemoveWithUndo(watchlist);
+  const listRef = useRef<FlashListRef<string>>(null);
+  useScrollToTop(listRef);
+
   return (
     <FlashList
+      ref={listRef}
       data={watchlist.symbols}
       keyExtractor={(symbol) => symbol}
       renderItem={({ item }) => <SwipeableAssetRow symbol={item} onRemove={removeWithUndo} />}

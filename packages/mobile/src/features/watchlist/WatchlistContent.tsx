@@ -8,7 +8,7 @@ import { getDisplaySymbol, type Watchlist } from '@phin/core';
 
 import { useRuntime } from '../../runtime';
 import { SPACING } from '../../theme';
-import { Button, Divider, Text } from '../../ui';
+import { Button, Divider, Text, useAndroidBack } from '../../ui';
 import { AssetPickerSheet } from '../search/AssetPickerSheet';
 import { EmptyWatchlist } from './EmptyWatchlist';
 import { SymbolEditor } from './SymbolEditor';
@@ -31,6 +31,7 @@ export function WatchlistContent({ watchlist, onRefresh }: WatchlistContentProps
   const { id, name, symbols } = watchlist;
   const isEmpty = symbols.length === 0;
   if (isEmpty && isEditing) setIsEditing(false);
+  useAndroidBack(isEditing, () => setIsEditing(false));
 
   function addSymbol(symbol: string): void {
     const values = { symbol: getDisplaySymbol(symbol), name };

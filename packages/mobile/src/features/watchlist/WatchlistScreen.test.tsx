@@ -4,6 +4,7 @@ import { listWatchlistsRoute, putWatchlistsRoute } from '@phin/core';
 
 import { renderScreen, stubRouteError, TEST_USER, type StubServer } from '../../testing';
 import { createTestWatchlist, stubWatchlists } from '../../testing/syncFixtures';
+import { mockAndroidBackButton } from '../../ui/testing/androidBackButton';
 import { WatchlistScreen } from './WatchlistScreen';
 
 const WATCHLISTS = [
@@ -29,6 +30,8 @@ async function waitForUpload(server: StubServer, expectedFields: object) {
     expect(server.getRequests(putWatchlistsRoute).at(-1)?.body.watchlists).toMatchObject([expectedFields]),
   );
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('WatchlistScreen', () => {
   it('prompts a guest to sign in', async () => {
@@ -111,6 +114,16 @@ describe('WatchlistScreen', () => {
     fireEvent(screen.getByLabelText('Reorder VCB'), 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
 
     await waitForUpload(server, { symbols: ['VCB', 'FPT', 'ROS'] });
+  });
+
+  it("leaves the edit mode on Android's back button", async () => {
+    await renderWatchlists();
+    const pressBackButton = mockAndroidBackButton();
+    pressButton('Edit');
+
+    pressBackButton();
+
+    expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
   });
 
   it('creates and selects a list while offline', async () => {

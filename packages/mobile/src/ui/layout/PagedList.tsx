@@ -1,6 +1,7 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Page } from '@phin/core';
@@ -27,6 +28,8 @@ export function PagedList<Item>({ query, emptyState, skeleton, ...listProps }: P
   const { t } = useTranslation();
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
   const refreshControl = useRefreshControl(query.refetch);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -40,6 +43,7 @@ export function PagedList<Item>({ query, emptyState, skeleton, ...listProps }: P
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       refreshControl={refreshControl}
       onEndReached={loadNextPage}

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../theme';
@@ -11,8 +12,12 @@ interface ScrollContentProps {
 
 export function ScrollContent({ onRefresh, children }: ScrollContentProps): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}

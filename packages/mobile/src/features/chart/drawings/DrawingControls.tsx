@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getDisplaySymbol } from '@phin/core';
 
-import { ConfirmSheet } from '../../../ui';
+import { ConfirmSheet, useAndroidBack } from '../../../ui';
 import { DrawingTextSheet } from './DrawingTextSheet';
 import { SelectionBar } from './SelectionBar';
 import { ToolHint } from './ToolHint';
@@ -20,6 +20,8 @@ export function DrawingControls({ symbol, editor }: DrawingControlsProps): React
   const { activeTool, selectedDrawing } = editor;
   const { t } = useTranslation('chart');
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
+  const cancelTool = (): void => editor.selectTool(null);
+  useAndroidBack(activeTool !== null, cancelTool);
 
   function clearDrawings(): void {
     editor.deleteDrawings(editor.drawings);
@@ -33,7 +35,7 @@ export function DrawingControls({ symbol, editor }: DrawingControlsProps): React
 
         onClear={() => setIsConfirmingClear(true)}
       />
-      {activeTool && <ToolHint tool={activeTool} onCancel={() => editor.selectTool(null)} />}
+      {activeTool && <ToolHint tool={activeTool} onCancel={cancelTool} />}
       {selectedDrawing && <SelectionBar key={selectedDrawing.id} drawing={selectedDrawing} editor={editor} />}
       <DrawingTextSheet drawing={editor.textDraft} onFinish={editor.finishTextEdit} />
       <ConfirmSheet

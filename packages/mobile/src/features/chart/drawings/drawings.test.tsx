@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getCandlesRoute, type DrawingType } from '@phin/core';
 
 import { stubRoute, type RenderResult } from '../../../testing';
+import { mockAndroidBackButton } from '../../../ui/testing/androidBackButton';
 import { createCandlePage, pressButton, renderLoadedChart } from '../testing/renderChartScreen';
 import { getPlotProps } from '../testing/StubCandleChart';
 
@@ -22,6 +23,8 @@ beforeEach(async () => {
   app = await renderLoadedChart('FPT');
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('the tool rail', () => {
   it('is collapsed at first', () => {
     expect(screen.queryByRole('button', { name: 'Trend line' })).toBeNull();
@@ -33,6 +36,16 @@ describe('the tool rail', () => {
     await pressButton('Fibonacci retracement');
 
     expect(getPlotProps().activeTool).toBe('fib');
+  });
+
+  it("cancels the active tool on Android's back button", async () => {
+    const pressBackButton = mockAndroidBackButton();
+    await pressButton('Show drawing tools');
+    await pressButton('Trend line');
+
+    pressBackButton();
+
+    expect(getPlotProps().activeTool).toBeNull();
   });
 
   it('releases the tool once its drawing is placed', async () => {
