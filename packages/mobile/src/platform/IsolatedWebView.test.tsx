@@ -32,12 +32,12 @@ describe('IsolatedWebView', () => {
     ['tel:19001234', false],
     ['intent://open#Intent;end', false],
     ['file:///index.html', false],
-  ])('answers a navigation to %s with %s', (url, expectedAnswer) => {
+  ])('for a navigation to %s returns %s', (url, expectedResult) => {
     renderWebView();
 
     const { onShouldStartLoadWithRequest } = getWebView().props as Required<WebViewProps>;
 
-    expect(onShouldStartLoadWithRequest({ url } as WebViewNavigation & { isTopFrame: boolean })).toBe(expectedAnswer);
+    expect(onShouldStartLoadWithRequest({ url } as WebViewNavigation & { isTopFrame: boolean })).toBe(expectedResult);
   });
 
   it.each([
@@ -51,12 +51,17 @@ describe('IsolatedWebView', () => {
     expect(getSource()).toEqual({ uri: expectedUrl });
   });
 
-  it('reports an error instead of loading a first URL that is not http(s)', () => {
+  it('reports an error for a first URL that is not http(s)', () => {
     const onError = jest.fn();
 
     renderWebView('file:///index.html', onError);
 
     expect(onError).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not load a first URL that is not http(s)', () => {
+    renderWebView('file:///index.html');
+
     expect(screen.toJSON()).toBeNull();
   });
 });

@@ -1,5 +1,6 @@
 export * from './action';
 export * from './AnnouncedText';
+export * from './controls/BackButton';
 export * from './controls/Button';
 export * from './controls/Chip';
 export * from './controls/IconButton';
@@ -7,6 +8,7 @@ export * from './controls/SearchField';
 export * from './controls/SegmentedControl';
 export * from './controls/TextField';
 export * from './controls/Touchable';
+export * from './controls/TrailingButton';
 export * from './Icon';
 export * from './layout/Card';
 export * from './layout/Divider';

@@ -4,10 +4,8 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../theme';
-import { Button, ListRow, Section, SwitchRow } from '../../ui';
+import { ListRow, Section, SwitchRow, TrailingButton } from '../../ui';
 import { useRequireSignIn } from '../account/useRequireSignIn';
 import { useUpdatePreferences, useUser } from '../account/useUser';
 import { PermissionBanner } from './PermissionBanner';
@@ -28,7 +26,7 @@ function PermissionRow(): ReactElement {
         icon={Bell}
         title={t('settings.notifications')}
         subtitle={permission && t(`settings.permissions.${permission}`)}
-        trailing={permission !== 'denied' && <Button variant="text" size="small" style={styles.action} {...action} />}
+        trailing={permission !== 'denied' && <TrailingButton {...action} />}
       />
       <PermissionBanner />
     </>
@@ -68,5 +66,3 @@ export function AlertSettingsSection(): ReactElement {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ action: { marginRight: -SPACING.md } });

@@ -8,7 +8,7 @@ import { useShowToast } from '../../ui';
 const QUERY_KEY = ['pushPermission'];
 
 interface PushPermissionControls {
-  /** Undefined until the system has answered. */
+  /** Undefined until `push.getPermission` resolves. */
   permission: PushPermission | undefined;
   requestPermission: () => void;
   openSettings: () => void;

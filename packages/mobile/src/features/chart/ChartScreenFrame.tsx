@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +9,7 @@ import { getDisplaySymbol } from '@phin/core';
 
 import type { StackScreenProps } from '../../navigation';
 import { createThemedStyles, MIN_TOUCH_SIZE } from '../../theme';
-import { Divider, Icon, IconButton, OfflineBanner, Text, Touchable } from '../../ui';
+import { BackButton, Divider, Icon, OfflineBanner, Text, Touchable } from '../../ui';
 import { AssetPickerSheet } from '../search/AssetPickerSheet';
 
 const TOP_BAR_HEIGHT = 36;
@@ -25,7 +24,7 @@ interface ChartScreenFrameProps {
 }
 
 export function ChartScreenFrame({ symbol, toolbar, dataUpdatedAt, children }: ChartScreenFrameProps): ReactElement {
-  const { t } = useTranslation(['chart', 'common']);
+  const { t } = useTranslation('chart');
   const styles = useStyles();
   const navigation = useNavigation<StackScreenProps<'Chart'>['navigation']>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -34,13 +33,7 @@ export function ChartScreenFrame({ symbol, toolbar, dataUpdatedAt, children }: C
   return (
     <SafeAreaView style={styles.screen}>
       <View style={styles.topBar}>
-        <IconButton
-          icon={ChevronLeft}
-          size={24}
-          color="textPrimary"
-          label={t('common:back')}
-          onPress={() => navigation.goBack()}
-        />
+        <BackButton />
         <Touchable
           feedback="fade"
           aria-label={t('changeSymbolFrom', { symbol: displaySymbol })}

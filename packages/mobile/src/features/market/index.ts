@@ -8,6 +8,7 @@ export * from './PriceFlash';
 export type { QuoteFigures } from './quotes/quoteStore';
 export * from './SessionBadge';
 export * from './useChangeColumnWidth';
+export * from './useFreshnessLabel';
 export * from './useQuote';
 export * from './useQuotes';
 export * from './useQuoteSnapshot';

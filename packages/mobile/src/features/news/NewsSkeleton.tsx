@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme';
-import { Skeleton } from '../../ui';
+import { Skeleton, SkeletonGroup } from '../../ui';
 
 export function NewsSkeleton({ rowCount }: { rowCount: number }): ReactElement {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')}>
+    <SkeletonGroup>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <Skeleton height={14} />
@@ -17,7 +15,7 @@ export function NewsSkeleton({ rowCount }: { rowCount: number }): ReactElement {
           <Skeleton height={18} width={84} />
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -1,3 +1,2 @@
 export { useHeadlines } from './newsQueries';
 export * from './NewsRow';
-export * from './NewsSkeleton';

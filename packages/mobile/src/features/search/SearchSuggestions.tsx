@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SectionLabel } from '../../ui';
 import { useAssetCatalog, useQuoteSnapshot } from '../market';
+import { sortSymbols } from '../markets/marketList';
 import { useRecentSearches } from './useRecentSearches';
 
 const MOST_TRADED_COUNT = 8;
@@ -10,15 +11,13 @@ const MOST_TRADED_COUNT = 8;
 function useMostTradedSymbols(): string[] {
   const { assetBySymbol } = useAssetCatalog();
   const quotes = useQuoteSnapshot().data?.quotes;
-  return useMemo(
-    () =>
-      (quotes ?? [])
-        .filter((quote) => quote.volume > 0 && assetBySymbol.get(quote.symbol)?.kind === 'stock')
-        .sort((first, second) => second.last * second.volume - first.last * first.volume)
-        .slice(0, MOST_TRADED_COUNT)
-        .map((quote) => quote.symbol),
-    [quotes, assetBySymbol],
-  );
+  return useMemo(() => {
+    const tradedQuotes = (quotes ?? []).filter(
+      ({ symbol, volume }) => volume > 0 && assetBySymbol.get(symbol)?.kind === 'stock',
+    );
+    const symbols = tradedQuotes.map(({ symbol }) => symbol);
+    return sortSymbols(symbols, { key: 'tradedValue', isAscending: false }, tradedQuotes).slice(0, MOST_TRADED_COUNT);
+  }, [quotes, assetBySymbol]);
 }
 
 /** What an empty search field offers: recent searches, then the stocks with the highest traded value. */

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CHART_LAYERS, TIMEFRAMES, type ChartDefaults, type ChartLayer } from '@phin/core';
+import { TIMEFRAMES, type ChartDefaults } from '@phin/core';
 
 import { SPACING } from '../../theme';
-import { Screen, Section, SegmentedControl, SwitchRow, Text } from '../../ui';
+import { Screen, Section, SegmentedControl, Text } from '../../ui';
 import { useChartDefaults, useUpdatePreferences } from '../account/useUser';
 import { IndicatorControls } from '../chart/indicators/IndicatorControls';
+import { LayerControls } from '../chart/layers/LayerControls';
 
 const TIMEFRAME_OPTIONS = TIMEFRAMES.map((value) => ({ value, label: value }));
 
@@ -18,11 +19,6 @@ export function ChartDefaultsScreen(): ReactElement {
 
   function updateDefaults(changes: Partial<ChartDefaults>): void {
     updatePreferences({ chartDefaults: { ...chartDefaults, ...changes } });
-  }
-
-  function setLayerVisibility(layer: ChartLayer, isVisible: boolean): void {
-    const otherLayers = chartDefaults.layers.filter((visibleLayer) => visibleLayer !== layer);
-    updateDefaults({ layers: isVisible ? [...otherLayers, layer] : otherLayers });
   }
 
   return (
@@ -42,15 +38,7 @@ export function ChartDefaultsScreen(): ReactElement {
         <IndicatorControls settings={chartDefaults} onChange={updateDefaults} />
       </Section>
       <Section title={t('chart:layers.title')}>
-        {CHART_LAYERS.map((layer) => (
-          <SwitchRow
-            key={layer}
-            title={t(`chart:layers.${layer}.title`)}
-            subtitle={t(`chart:layers.${layer}.description`)}
-            value={chartDefaults.layers.includes(layer)}
-            onChange={(isVisible) => setLayerVisibility(layer, isVisible)}
-          />
-        ))}
+        <LayerControls settings={chartDefaults} onChange={updateDefaults} />
       </Section>
     </Screen>
   );

@@ -14,6 +14,8 @@ import {
   moveWatchlistToFront,
 } from './watchlistActions';
 
+const FULL_SYMBOL_LIST = Array.from({ length: 100 }, (_, index) => `S${index}`);
+
 async function startWithList(symbols: string[] = []) {
   const { runtime } = await createTestDevice();
   const id = createWatchlist(runtime, 'Banks', symbols);
@@ -34,10 +36,17 @@ describe('insertSymbol', () => {
     expect(listWatchlists()[0]?.symbols).toEqual(expectedSymbols);
   });
 
-  it('refuses the 101st symbol with a message', async () => {
-    const { runtime, id } = await startWithList(Array.from({ length: 100 }, (_, index) => `S${index}`));
+  it('returns false for the 101st symbol', async () => {
+    const { runtime, id } = await startWithList(FULL_SYMBOL_LIST);
 
     expect(insertSymbol(runtime, id, 'VCB')).toBe(false);
+  });
+
+  it('shows the limit for the 101st symbol', async () => {
+    const { runtime, id } = await startWithList(FULL_SYMBOL_LIST);
+
+    insertSymbol(runtime, id, 'VCB');
+
     expect(runtime.store.get(toastAtom)?.message).toContain('“Banks” already has 100 assets');
   });
 

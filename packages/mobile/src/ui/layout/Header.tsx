@@ -1,10 +1,8 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createThemedStyles, SPACING } from '../../theme';
-import { IconButton } from '../controls/IconButton';
+import { BackButton } from '../controls/BackButton';
 import { Text } from '../Text';
 
 export interface HeaderProps {
@@ -13,18 +11,21 @@ export interface HeaderProps {
   subtitle?: string;
   /** Buttons at the right. */
   actions?: ReactNode;
-  onBack?: () => void;
+  hasBackButton?: boolean;
+  /** Uses the smaller title of a sheet, which may take two lines. */
+  isCompact?: boolean;
 }
 
-export function Header({ title, subtitle, actions, onBack }: HeaderProps): ReactElement {
-  const { t } = useTranslation();
+export function Header({ title, subtitle, actions, hasBackButton, isCompact }: HeaderProps): ReactElement {
   const styles = useStyles();
+  const titleVariant = isCompact || subtitle !== undefined ? 'sheetTitle' : 'screenTitle';
+
   return (
     <View style={styles.header}>
-      {onBack && <IconButton icon={ChevronLeft} size={24} color="textPrimary" label={t('back')} onPress={onBack} />}
-      <View style={[styles.titles, !onBack && styles.inset]}>
+      {hasBackButton && <BackButton />}
+      <View style={[styles.titles, !hasBackButton && styles.inset]}>
         {typeof title === 'string' ? (
-          <Text variant={subtitle === undefined ? 'screenTitle' : 'sheetTitle'} role="heading" numberOfLines={1}>
+          <Text variant={titleVariant} role="heading" numberOfLines={isCompact ? 2 : 1}>
             {title}
           </Text>
         ) : (
@@ -50,7 +51,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  titles: { flex: 1, marginRight: SPACING.md },
-  titleElement: { paddingVertical: SPACING.sm },
+  titles: { flex: 1, marginRight: SPACING.md, paddingVertical: SPACING.xs },
+  titleElement: { paddingVertical: SPACING.xs },
   inset: { marginLeft: SPACING.md },
 }));

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +7,7 @@ import { OfflineBanner } from '../states/OfflineBanner';
 import { Header, type HeaderProps } from './Header';
 import { ScrollContent } from './ScrollContent';
 
-export interface ScreenProps extends Omit<HeaderProps, 'onBack'> {
+export interface ScreenProps extends Omit<HeaderProps, 'hasBackButton' | 'isCompact'> {
   /** Wraps `children` in `ScrollContent`. Leave it off when they hold a list. */
   isScrollable?: boolean;
   /** Enables pull to refresh on a scrollable screen. */
@@ -33,7 +32,6 @@ export function Screen({
   ...headerProps
 }: ScreenProps): ReactElement {
   const styles = useStyles();
-  const navigation = useNavigation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safeArea = { paddingTop: top, paddingBottom: isTab ? 0 : bottom, paddingLeft: left, paddingRight: right };
 
@@ -41,7 +39,7 @@ export function Screen({
     <View style={[styles.screen, safeArea]}>
       {/* Android draws edge to edge, so its window no longer resizes for the keyboard either. */}
       <KeyboardAvoidingView behavior="padding" enabled={!isTab} style={styles.content}>
-        <Header {...headerProps} onBack={isTab ? undefined : () => navigation.goBack()} />
+        <Header {...headerProps} hasBackButton={!isTab} />
         <OfflineBanner dataUpdatedAt={dataUpdatedAt} />
         <View style={styles.content}>
           {isScrollable ? <ScrollContent onRefresh={onRefresh}>{children}</ScrollContent> : children}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles, MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import type { Action } from '../action';
-import { Button } from '../controls/Button';
+import { TrailingButton } from '../controls/TrailingButton';
 import { Text } from '../Text';
 
 interface SectionLabelProps {
@@ -25,7 +25,7 @@ export function SectionLabel({ title, note, action }: SectionLabelProps): ReactE
           {note}
         </Text>
       )}
-      {action && <Button variant="text" size="small" style={styles.action} {...action} />}
+      {action && <TrailingButton {...action} />}
     </View>
   );
 }
@@ -52,5 +52,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   title: { flexGrow: 1, flexShrink: 1 },
   note: { flexShrink: 1 },
-  action: { marginRight: -SPACING.md },
 }));

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getTintColor, SPACING, useTheme, type ColorToken } from '../../theme';
 import type { Action } from '../action';
 import { AnnouncedText } from '../AnnouncedText';
-import { Button } from '../controls/Button';
+import { TrailingButton } from '../controls/TrailingButton';
 import { Icon, type IconSource } from '../Icon';
 
 const TONE_COLORS = { info: 'text', warning: 'stale', error: 'down' } as const satisfies Record<string, ColorToken>;
@@ -25,7 +25,7 @@ export function Banner({ message, tone = 'info', icon, action }: BannerProps): R
       <AnnouncedText variant="secondary" color={color} role="alert" style={styles.message}>
         {message}
       </AnnouncedText>
-      {action && <Button variant="text" size="small" style={styles.action} {...action} />}
+      {action && <TrailingButton {...action} />}
     </View>
   );
 }
@@ -33,5 +33,4 @@ export function Banner({ message, tone = 'info', icon, action }: BannerProps): R
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   message: { flex: 1, paddingVertical: 6 },
-  action: { marginRight: -SPACING.md },
 });

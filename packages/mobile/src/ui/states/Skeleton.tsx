@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { StyleSheet, View, type DimensionValue, type ViewProps } from 'react-native';
 
 import { RADII, SPACING, useTheme } from '../../theme';
 
@@ -14,10 +14,15 @@ export function Skeleton({ width = '100%', height = 12 }: SkeletonProps): ReactE
   return <View style={{ width, height, borderRadius: RADII.barButton, backgroundColor: colors.inputFill }} />;
 }
 
-export function SkeletonRows({ rowCount = 8 }: { rowCount?: number }): ReactElement {
+/** Screen readers announce its skeletons as one loading indicator. */
+export function SkeletonGroup(props: Pick<ViewProps, 'style' | 'children'>): ReactElement {
   const { t } = useTranslation();
+  return <View accessible role="progressbar" aria-label={t('loading')} {...props} />;
+}
+
+export function SkeletonRows({ rowCount = 8 }: { rowCount?: number }): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label={t('loading')}>
+    <SkeletonGroup>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <View style={styles.lines}>
@@ -27,7 +32,7 @@ export function SkeletonRows({ rowCount = 8 }: { rowCount?: number }): ReactElem
           <Skeleton width={68} height={26} />
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -5,7 +5,7 @@ import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_SHADOW, RADII, SPACING, useTheme } from '../../theme';
-import { Button } from '../controls/Button';
+import { TrailingButton } from '../controls/TrailingButton';
 import { Icon } from '../Icon';
 import { hasOverlayAtom } from '../sheet/Overlay';
 import { Text } from '../Text';
@@ -49,9 +49,7 @@ export function ToastHost(): ReactElement {
           <Text variant="label" color="textPrimary" style={styles.message}>
             {toast.message}
           </Text>
-          {toast.action && (
-            <Button variant="text" label={toast.action.label} onPress={runAction} style={styles.action} />
-          )}
+          {toast.action && <TrailingButton label={toast.action.label} onPress={runAction} />}
         </View>
       )}
     </KeyboardAvoidingView>
@@ -71,5 +69,4 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   message: { flexShrink: 1, paddingVertical: SPACING.md, pointerEvents: 'none' },
-  action: { marginRight: -SPACING.md },
 });

@@ -28,10 +28,15 @@ describe('IndicatorControls', () => {
     expect(listPlottedIndicators()).toEqual(expectedIndicators);
   });
 
-  it('refuses a period outside the range', () => {
+  it('explains a period outside the range', () => {
     fireEvent.changeText(screen.getByLabelText('MA 3 period'), '2000');
 
     expect(screen.getByRole('alert')).toHaveTextContent('A period is a whole number from 2 to 500.');
+  });
+
+  it('does not apply a period outside the range', () => {
+    fireEvent.changeText(screen.getByLabelText('MA 3 period'), '2000');
+
     expect(listPlottedIndicators()).toEqual(['MA20', 'MA50', 'MA200']);
   });
 

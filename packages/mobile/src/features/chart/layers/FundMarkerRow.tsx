@@ -5,16 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { formatMonthYear, type FundMarker } from '@phin/core';
 
 import { useFormatters, useLocale } from '../../../i18n';
-import { SPACING, type ColorToken } from '../../../theme';
+import { SPACING } from '../../../theme';
 import { Text } from '../../../ui';
-
-/** A smaller change is displayed as 0.00. */
-const MIN_VISIBLE_CHANGE = 0.005;
-
-function getChangeColor(points: number): ColorToken {
-  if (Math.abs(points) < MIN_VISIBLE_CHANGE) return 'textSecondary';
-  return points > 0 ? 'up' : 'down';
-}
+import { getChangeColor } from '../../research/changeColor';
 
 export function FundMarkerRow({ marker }: { marker: FundMarker }): ReactElement {
   const { label, value, weightPct, weightChange } = marker;
@@ -44,7 +37,7 @@ export function FundMarkerRow({ marker }: { marker: FundMarker }): ReactElement 
           {formatDate(marker.t)}
           {value !== null && ` · ${t('markers.holdingValue', { value: formatCompactNumber(value) })}`}
         </Text>
-        <Text variant="secondary" color={getChangeColor(weightChange?.points ?? 0)} isNumeric>
+        <Text variant="secondary" color={weightChange ? getChangeColor(weightChange.points) : undefined} isNumeric>
           {changeText}
         </Text>
       </View>

@@ -4,7 +4,7 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CHART_LAYERS, type AssetKind, type ChartLayer, type ChartSettings } from '@phin/core';
+import { CHART_LAYERS, type AssetKind, type ChartDefaults, type ChartLayer } from '@phin/core';
 
 import { ListRow, SwitchRow, type IconSource } from '../../../ui';
 import { getLayerRestriction } from './layerRestriction';
@@ -13,18 +13,19 @@ import type { ChartLayerData } from './useChartLayers';
 const LAYER_ICONS: Record<ChartLayer, IconSource> = { news: Newspaper, fund: Landmark, foreignFlow: Globe };
 
 interface LayerControlsProps {
-  kind: AssetKind;
-  settings: ChartSettings;
-  problems: ChartLayerData['problems'];
-  onChange: (changes: Partial<ChartSettings>) => void;
+  /** Without it, as in the chart defaults, no layer is restricted. */
+  kind?: AssetKind;
+  settings: ChartDefaults;
+  problems?: ChartLayerData['problems'];
+  onChange: (changes: Partial<ChartDefaults>) => void;
 }
 
 export function LayerControls({ kind, settings, problems, onChange }: LayerControlsProps): ReactElement[] {
   const { t } = useTranslation('chart');
 
   return CHART_LAYERS.map((layer) => {
-    const restriction = getLayerRestriction(layer, kind, settings.timeframe);
-    const status = restriction ?? problems[layer];
+    const restriction = kind && getLayerRestriction(layer, kind, settings.timeframe);
+    const status = restriction ?? problems?.[layer];
     const row = {
       icon: LAYER_ICONS[layer],
       title: t(`layers.${layer}.title`),

@@ -20,7 +20,7 @@ export function startLiveQuotes(store: QuoteStore, stream: StreamClient, api: Ap
     return store.getSubscribedSymbols().slice(-MAX_STREAM_SYMBOLS);
   }
 
-  /** The server answers with the current quotes of the added symbols, which also fills the gap after a reconnect. */
+  /** The server responds with the current quotes of the added symbols, which also fills the gap after a reconnect. */
   function sendSymbols(): void {
     clearTimeout(subscribeTimer);
     subscribeTimer = undefined;

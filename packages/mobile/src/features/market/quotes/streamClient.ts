@@ -38,7 +38,7 @@ function discardSocket(socket: WebSocket): void {
 
 export function createStreamClient(apiUrl: string): StreamClient {
   const url = apiUrl.replace(/^http/, 'ws') + STREAM_PATH;
-  const openings = createEmitter<boolean>();
+  const openEvents = createEmitter<boolean>();
   const messages = createEmitter<StreamServerMessage>();
   let socket: WebSocket | null = null;
   let isOpen = false;
@@ -73,7 +73,7 @@ export function createStreamClient(apiUrl: string): StreamClient {
     socket.onclose = scheduleReconnect;
     socket.onopen = () => {
       isOpen = true;
-      openings.emit(isReconnect);
+      openEvents.emit(isReconnect);
     };
     socket.onmessage = (event) => {
       failureCount = 0;
@@ -93,7 +93,7 @@ export function createStreamClient(apiUrl: string): StreamClient {
     sendMessage(message) {
       if (isOpen) socket?.send(JSON.stringify(message));
     },
-    onOpen: openings.subscribe,
+    onOpen: openEvents.subscribe,
     onMessage: messages.subscribe,
   };
 }
