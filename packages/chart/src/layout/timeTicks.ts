@@ -28,8 +28,11 @@ const MINUTE_STEPS = [720, 360, 180, 60, 30, 15, 5, 1];
 const DAY_MS = TIMEFRAME_DURATION_MS['1D'];
 const MINUTE_MS = TIMEFRAME_DURATION_MS['1m'];
 
-/** Lists the start of each period that contains `time`: the month, its half, the week, its half, the day and less. */
-function listPeriodStarts(time: number): number[] {
+/**
+ * Lists the start of each period that contains `time`: the month, its half, the week, its half and the day. Shorter
+ * periods follow only when `previousTime` is in the same day.
+ */
+function listPeriodStarts(time: number, previousTime: number): number[] {
   'worklet';
   const { day, weekday } = getVietnamTimeParts(time);
   const dayStart = getVietnamDayStart(time);
@@ -42,8 +45,8 @@ function listPeriodStarts(time: number): number[] {
     0,
   ];
   const starts = elapsedDayCounts.map((dayCount) => dayStart - dayCount * DAY_MS);
-  for (const step of MINUTE_STEPS) starts.push(time - ((time - dayStart) % (step * MINUTE_MS)));
-  return starts;
+  if (previousTime < dayStart) return starts;
+  return [...starts, ...MINUTE_STEPS.map((step) => time - ((time - dayStart) % (step * MINUTE_MS)))];
 }
 
 function countMonths(time: number): number {
@@ -57,7 +60,7 @@ function findTickCandidate(times: Float64Array, firstIndex: number, lastIndex: n
   'worklet';
   const previousTime = times[Math.max(firstIndex - 1, 0)] ?? NaN;
   const lastTime = times[lastIndex] ?? NaN;
-  const periodStarts = listPeriodStarts(lastTime);
+  const periodStarts = listPeriodStarts(lastTime, previousTime);
   const periodIndex = periodStarts.findIndex((periodStart) => periodStart > previousTime);
   if (periodIndex < 0) return null;
   if (periodIndex > 0) {

@@ -29,7 +29,7 @@ function drawPane(painter: Painter, frame: Frame, pane: PaneFrame): void {
 
 export function drawFrame(canvas: SkCanvas, skiaApi: SkiaApi, frame: Frame): void {
   'worklet';
-  const painter: Painter = { ...frame.state.appearance, canvas, skiaApi, parsedColors: {}, labelBoxes: [] };
+  const painter: Painter = { ...frame.state.appearance, canvas, skiaApi, labelBoxes: [] };
 
   drawGridLines(painter, frame);
   for (const pane of frame.panes) drawPane(painter, frame, pane);

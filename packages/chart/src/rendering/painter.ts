@@ -1,4 +1,4 @@
-import type { SkCanvas, SkColor, SkPaint } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
 import type { Appearance } from '../chartState';
 import { hasOverlap, type Box } from '../geometry';
@@ -9,8 +9,6 @@ import type { PaintName } from './renderResources';
 export interface Painter extends Appearance {
   canvas: SkCanvas;
   skiaApi: SkiaApi;
-  /** The colours parsed so far. */
-  parsedColors: Record<string, SkColor>;
   /** The boxes of the labels drawn so far. */
   labelBoxes: Box[];
 }

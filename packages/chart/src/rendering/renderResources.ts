@@ -1,4 +1,4 @@
-import type { SkFont, SkPaint, SkTypeface } from '@shopify/react-native-skia';
+import type { SkColor, SkFont, SkPaint, SkTypeface } from '@shopify/react-native-skia';
 
 import { AXIS_FONT_SIZE } from '../layout/metrics';
 import type { SkiaApi } from '../skiaApi';
@@ -14,6 +14,8 @@ export type PaintName = 'fill' | 'area' | 'line' | 'bar' | 'dashed' | 'dotted';
 /** The Skia objects that live as long as a chart. After their creation only the UI thread uses them. */
 export interface RenderResources {
   paints: Record<PaintName, SkPaint>;
+  /** The colours that earlier frames parsed. */
+  parsedColors: Record<string, SkColor>;
   font: SkFont;
   /** The advance of every character of `font`, which is monospaced, so that no frame measures text. */
   characterWidth: number;
@@ -48,5 +50,5 @@ export function createRenderResources(skiaApi: SkiaApi, axisTypeface: SkTypeface
   font.setSubpixel(true);
   font.setLinearMetrics(true);
   const [characterWidth = 0] = font.getGlyphWidths(font.getGlyphIDs('0'));
-  return { paints: createPaints(skiaApi), font, characterWidth };
+  return { paints: createPaints(skiaApi), parsedColors: {}, font, characterWidth };
 }
