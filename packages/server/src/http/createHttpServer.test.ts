@@ -84,6 +84,15 @@ describe('HTTP server', () => {
     expect((await app.inject('/health')).headers.date).toBe('Mon, 02 Mar 2026 03:00:00 GMT');
   });
 
+  it('advances the Date header with the clock', async () => {
+    const { app, clock } = await createTestServer();
+    await app.inject('/health');
+
+    clock.advanceTime(1_000);
+
+    expect((await app.inject('/health')).headers.date).toBe('Mon, 02 Mar 2026 03:00:01 GMT');
+  });
+
   it("keeps private responses out of the phone's HTTP cache", async () => {
     const user = await createTestUser(await createTestServer());
 

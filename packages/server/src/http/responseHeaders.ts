@@ -11,9 +11,17 @@ const DEFAULT_HEADERS = {
 };
 
 export function addResponseHeaders(app: FastifyInstance, clock: Clock): void {
+  let dateHeader = { second: NaN, text: '' };
+
+  /** The app corrects its clock from this header. It is formatted once a second, not for every request. */
+  function getDateHeader(): string {
+    const second = Math.floor(clock.getTime() / 1000);
+    if (second !== dateHeader.second) dateHeader = { second, text: new Date(second * 1000).toUTCString() };
+    return dateHeader.text;
+  }
+
   app.addHook('onRequest', (_request, reply, done) => {
-    // The app corrects its clock from `date`.
-    reply.headers(DEFAULT_HEADERS).header('date', new Date(clock.getTime()).toUTCString());
+    reply.headers(DEFAULT_HEADERS).header('date', getDateHeader());
     done();
   });
 }

@@ -14,8 +14,8 @@ const MAX_CACHE_ENTRIES = 10_000;
 const SNAPSHOT_LIFETIME_MS = 5_000;
 
 interface CandleSnapshotCache {
-  hasSnapshot(symbol: string, query: CandleQuery): boolean;
-  getSnapshot(symbol: string, query: CandleQuery): Promise<Snapshot>;
+  findSnapshot(symbol: string, query: CandleQuery): Snapshot | undefined;
+  loadSnapshot(symbol: string, query: CandleQuery): Promise<Snapshot>;
 }
 
 /** Caches pages of candles. Concurrent requests for one page share one read. */
@@ -52,7 +52,7 @@ export function createCandleSnapshotCache(
   }
 
   return {
-    hasSnapshot: (symbol, query) => cache.has(buildKey(symbol, query)),
-    getSnapshot: (symbol, query) => cache.forceFetch(buildKey(symbol, query), { context: { symbol, query } }),
+    findSnapshot: (symbol, query) => cache.get(buildKey(symbol, query)),
+    loadSnapshot: (symbol, query) => cache.forceFetch(buildKey(symbol, query), { context: { symbol, query } }),
   };
 }

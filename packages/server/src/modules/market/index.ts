@@ -5,7 +5,8 @@ import { getCandlesRoute, listAssetsRoute, listHolidaysRoute, listQuotesRoute } 
 import type { ServerContext } from '../../context';
 import { registerRoute } from '../../http/registerRoute';
 import { createCandleSnapshotCache } from './candleSnapshots';
-import { createSnapshot, memoizeSnapshot, prepareSnapshotReply, SNAPSHOT_ROUTE_OPTIONS } from './snapshot';
+import { registerSnapshotRoute } from './registerSnapshotRoute';
+import { createSnapshot, memoizeSnapshot } from './snapshot';
 
 export function registerMarketModule(app: FastifyInstance, context: ServerContext): void {
   const { market } = context;
@@ -15,34 +16,18 @@ export function registerMarketModule(app: FastifyInstance, context: ServerContex
   // With options, the limiter counts separately, so paging through history cannot block sign-in or sync.
   const limitCandleReads = app.rateLimit({}).bind(app);
 
-  registerRoute(
-    app,
-    listAssetsRoute,
-    async ({ reply }) => prepareSnapshotReply(reply, await getAssetSnapshot(market.listAssets())),
-    SNAPSHOT_ROUTE_OPTIONS,
-  );
+  registerSnapshotRoute(app, listAssetsRoute, () => getAssetSnapshot(market.listAssets()));
 
-  registerRoute(
-    app,
-    listQuotesRoute,
-    async ({ query: { symbols }, reply }) => {
-      if (symbols === undefined) return prepareSnapshotReply(reply, await getQuoteSnapshot(market.listQuotes()));
-      const quotes = [...new Set(symbols)].flatMap((symbol) => market.findQuote(symbol) ?? []);
-      return prepareSnapshotReply(reply, await createSnapshot({ quotes }));
-    },
-    SNAPSHOT_ROUTE_OPTIONS,
-  );
+  registerSnapshotRoute(app, listQuotesRoute, ({ query: { symbols } }) => {
+    if (symbols === undefined) return getQuoteSnapshot(market.listQuotes());
+    return createSnapshot({ quotes: [...new Set(symbols)].flatMap((symbol) => market.findQuote(symbol) ?? []) });
+  });
 
-  registerRoute(
-    app,
-    getCandlesRoute,
-    async ({ query: { symbol, tf, limit, endTime }, request, reply }) => {
-      const candleQuery = { timeframe: tf, limit, endTime };
-      if (!candleCache.hasSnapshot(symbol, candleQuery)) await limitCandleReads(request, reply);
-      return prepareSnapshotReply(reply, await candleCache.getSnapshot(symbol, candleQuery));
-    },
-    SNAPSHOT_ROUTE_OPTIONS,
-  );
+  registerSnapshotRoute(app, getCandlesRoute, ({ query: { symbol, tf, limit, endTime }, request, reply }) => {
+    const candleQuery = { timeframe: tf, limit, endTime };
+    const cachedSnapshot = candleCache.findSnapshot(symbol, candleQuery);
+    return cachedSnapshot ?? limitCandleReads(request, reply).then(() => candleCache.loadSnapshot(symbol, candleQuery));
+  });
 
   registerRoute(app, listHolidaysRoute, () => ({ holidays: [...market.getHolidays()] }));
 }

@@ -1,12 +1,8 @@
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
-import type { FastifyReply } from 'fastify';
 
 const compressBody = promisify(gzip);
-
-/** A snapshot is compressed already, and logging or refusing its request would cost as much as sending it. */
-export const SNAPSHOT_ROUTE_OPTIONS = { compress: false, logLevel: 'warn', config: { rateLimit: false } } as const;
 
 /** A response that is serialized and compressed once, and then sent to every client. */
 export interface Snapshot {
@@ -35,18 +31,4 @@ export function memoizeSnapshot<Source extends object>(
     snapshot.catch(() => snapshots.delete(source));
     return snapshot;
   };
-}
-
-/** Sets the status and headers of `reply`, and returns the body for the handler to return. */
-export function prepareSnapshotReply(reply: FastifyReply, { body, gzipBody, etag }: Snapshot): Buffer {
-  const { headers } = reply.request;
-  reply.headers({ etag, 'cache-control': 'no-cache', vary: 'accept-encoding' });
-  if (headers['if-none-match']?.includes(etag)) {
-    reply.code(304);
-    return Buffer.alloc(0);
-  }
-  reply.type('application/json; charset=utf-8');
-  if (!headers['accept-encoding']?.includes('gzip')) return body;
-  reply.header('content-encoding', 'gzip');
-  return gzipBody;
 }

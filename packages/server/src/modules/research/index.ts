@@ -11,7 +11,8 @@ import {
 import { registerPeriodicTask } from '../../background/registerPeriodicTask';
 import type { ServerContext } from '../../context';
 import { registerRoute } from '../../http/registerRoute';
-import { memoizeSnapshot, prepareSnapshotReply, SNAPSHOT_ROUTE_OPTIONS } from '../market/snapshot';
+import { registerSnapshotRoute } from '../market/registerSnapshotRoute';
+import { memoizeSnapshot } from '../market/snapshot';
 import { readForeignFlowColumns, readForeignFlowSummary } from './foreignFlow';
 import { listMarkers } from './markers';
 import { createBaselineCache } from './screenerBaselines';
@@ -47,19 +48,8 @@ export function registerResearchModule(app: FastifyInstance, context: ServerCont
     },
   });
 
-  registerRoute(
-    app,
-    getOverviewRoute,
-    async ({ reply }) => prepareSnapshotReply(reply, await getOverviewSnapshot(market.listQuotes())),
-    SNAPSHOT_ROUTE_OPTIONS,
-  );
-
-  registerRoute(
-    app,
-    listScreenersRoute,
-    async ({ reply }) => prepareSnapshotReply(reply, await getScreenerSnapshot(market.listQuotes())),
-    SNAPSHOT_ROUTE_OPTIONS,
-  );
+  registerSnapshotRoute(app, getOverviewRoute, () => getOverviewSnapshot(market.listQuotes()));
+  registerSnapshotRoute(app, listScreenersRoute, () => getScreenerSnapshot(market.listQuotes()));
 
   registerRoute(app, getAssetProfileRoute, async ({ params: { symbol } }) => ({
     yearRange: await readYearRange(context, symbol),
