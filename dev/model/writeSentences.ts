@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 
 import { FIGURE_DEFINITIONS, FIGURE_IDS, type FigureUnit, type Locale } from '@phin/core';
 import type { PromptData } from '@phin/server/modules/analysis/generation/buildPrompts';
-import { normalizeProse } from '@phin/server/modules/analysis/validation/pattern';
-import { extractQuantities } from '@phin/server/modules/analysis/validation/quantities';
+import { extractQuantities } from '@phin/server/modules/analysis/validation/numbers/quantities';
+import { normalizeProse } from '@phin/server/modules/analysis/validation/sentences';
 
 import type { FigureValues, Topic } from './sentences/topic';
 

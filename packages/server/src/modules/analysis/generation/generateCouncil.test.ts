@@ -117,6 +117,14 @@ describe('the question', () => {
     });
   });
 
+  it('supports its own numbers in the answer', async () => {
+    const model = createModelWithRoleFields('answer', { answer: 'Khoản vay 500 triệu đồng làm tăng rủi ro.' });
+
+    const { answer } = await generateCouncil({ ...createGenerationContext(model), question: QUESTION });
+
+    expect(answer?.text).toBe('Khoản vay 500 triệu đồng làm tăng rủi ro.');
+  });
+
   it('fails the run when its answer twice gives an order', async () => {
     const model = createModelWithRoleFields('answer', { answer: 'Bạn nên bán.' });
 

@@ -40,7 +40,7 @@ function parseJsonObject(content: string): unknown {
 function validateContent<Output>(
   content: string,
   { snapshot }: RunInput,
-  { figureIds, headlines = [], earlierCards = [], outputSchema, getProse }: ModelTask<Output>,
+  { figureIds, headlines = [], earlierCards = [], question = '', outputSchema, getProse }: ModelTask<Output>,
 ): ValidOutput<Output> | { problems: string[] } {
   const result = outputSchema.safeParse(parseJsonObject(content));
   if (!result.success) {
@@ -48,10 +48,11 @@ function validateContent<Output>(
   }
 
   const earlierFigureIds = earlierCards.flatMap((card) => card.figures.map(({ id }) => id));
+  const knownHeadlines = [...headlines, ...earlierCards.flatMap((card) => card.headlines)];
   const evidence = {
     ...snapshot,
     figures: selectFigures(snapshot, [...figureIds, ...earlierFigureIds]),
-    headlines: [...headlines, ...earlierCards.flatMap((card) => card.headlines)],
+    quotableTexts: [...knownHeadlines.map(({ headline }) => headline), question],
   };
   const validations = getProse(result.data).map((text) => validateProse(text, evidence));
   const problems = validations.flatMap((validation) => validation.problems);

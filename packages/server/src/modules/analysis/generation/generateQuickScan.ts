@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { DISCLAIMER, type QuickScanResult } from '@phin/core';
 
-import { splitSentences } from '../validation/pattern';
+import { splitSentences } from '../validation/sentences';
 import { generateOutput, type GenerationContext } from './generateOutput';
 import { createProseSchema } from './proseSchema';
 import { COMMON_FIGURE_IDS, TECHNICAL_FIGURE_IDS } from './roleDefinitions';

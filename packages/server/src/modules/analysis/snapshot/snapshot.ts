@@ -18,7 +18,7 @@ export interface RunSnapshot {
 }
 
 /** Returns the available figures among `ids`, in the order of `ids` and without duplicates. */
-export function selectFigures({ figures }: Pick<RunSnapshot, 'figures'>, ids: readonly FigureId[]): Figure[] {
+export function selectFigures({ figures }: { figures: readonly Figure[] }, ids: readonly FigureId[]): Figure[] {
   return [...new Set(ids)].flatMap((id) => figures.find((figure) => figure.id === id) ?? []);
 }
 

@@ -1,28 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { FIGURE_DEFINITIONS, FIGURE_IDS, formatFigureValue, LOCALES, type FigureId } from '@phin/core';
+import { FIGURE_DEFINITIONS, FIGURE_IDS, formatFigureValue, LOCALES } from '@phin/core';
 
-import { validateProse, type Evidence } from './validateProse';
+import { createTestEvidence } from './testEvidence';
+import { validateProse } from './validateProse';
 
-function createEvidence(values: Partial<Record<FigureId, number>>, overrides: Partial<Evidence> = {}): Evidence {
-  return {
-    asset: { symbol: 'HPG', name: 'Tập đoàn Hòa Phát', nameEn: null },
-    technicals: {
-      trend: 'up',
-      close: 47_350,
-      movingAverages: [
-        { period: 20, value: 46_180 },
-        { period: 50, value: 43_720 },
-      ],
-    },
-    figures: Object.entries(values).map(([id, value]) => ({ id: id as FigureId, value, date: '2026-03-02' })),
-    headlines: [],
-    ...overrides,
-  };
-}
-
-const STOCK = createEvidence({
+const STOCK = createTestEvidence({
   close: 47_350,
   change1d: 1.25,
   change20d: -12.7,
@@ -273,12 +257,12 @@ describe('unusual prices', () => {
     ['Giá chỉ còn 900 đồng.', 900, 0],
     ['Giá chỉ còn 1 nghìn đồng.', 900, 1],
   ])('"%s" with a close of %d has %d problems', (text, close, expectedCount) => {
-    expect(validateProse(text, createEvidence({ close })).problems).toHaveLength(expectedCount);
+    expect(validateProse(text, createTestEvidence({ close })).problems).toHaveLength(expectedCount);
   });
 });
 
 describe('validateProse', () => {
-  const headlines = [{ headline: 'Hòa Phát báo lãi 3.200 tỷ đồng, tăng 35%, giá mục tiêu 61.000' }];
+  const quotableTexts = ['Hòa Phát báo lãi 3.200 tỷ đồng, tăng 35%, giá mục tiêu 61.000'];
 
   it('returns the figures that the text states', () => {
     const { citedFigureIds } = validateProse('Giá 47,4 nghìn, RSI 58, sau 7 phiên vẫn ở 47.350.', STOCK);
@@ -287,23 +271,41 @@ describe('validateProse', () => {
   });
 
   it('cites only the closest of several matching figures', () => {
-    const evidence = createEvidence({ close: 18_900, support: 18_850 });
+    const evidence = createTestEvidence({ close: 18_900, support: 18_850 });
 
     expect(validateProse('Giá 18.900.', evidence).citedFigureIds).toEqual(['close']);
   });
 
   it('accepts numbers quoted from a headline in another language', () => {
-    const { problems } = validateProse('Profit rose 35% to 3.2 trillion dong.', { ...STOCK, headlines });
+    const { problems } = validateProse('Profit rose 35% to 3.2 trillion dong.', { ...STOCK, quotableTexts });
 
     expect(problems).toEqual([]);
   });
 
   it('rejects a number from a headline that is presented as the support', () => {
-    expect(validateProse('Hỗ trợ ở 61.000.', { ...STOCK, headlines }).problems).toHaveLength(1);
+    expect(validateProse('Hỗ trợ ở 61.000.', { ...STOCK, quotableTexts }).problems).toHaveLength(1);
+  });
+
+  it('accepts a multiple in words that a headline states', () => {
+    const evidence = { ...STOCK, quotableTexts: ['Lợi nhuận Hòa Phát tăng gấp ba'] };
+
+    expect(validateProse('Profit has tripled.', evidence).problems).toEqual([]);
+  });
+
+  it('reads no price in thousands for an asset that is not priced in đồng', () => {
+    const asset = { ...STOCK.asset, kind: 'crypto', currency: 'USD' } as const;
+
+    expect(validateProse('Support is near 44.9.', { ...STOCK, asset }).problems).toHaveLength(1);
+  });
+
+  it('reads "gold" as the asset, not the benchmark, in the analysis of a commodity', () => {
+    const asset = { ...STOCK.asset, symbol: 'GOLD-USD', kind: 'commodity', currency: 'USD' } as const;
+
+    expect(validateProse('Gold fell 12.7%.', { ...STOCK, asset }).problems).toEqual([]);
   });
 
   it("accepts the digits in the asset's symbol and name", () => {
-    const asset = { symbol: 'X20', name: 'Công ty Cổ phần 32', nameEn: null };
+    const asset = { ...STOCK.asset, symbol: 'X20', name: 'Công ty Cổ phần 32' };
 
     expect(validateProse('X20 là mã của Công ty Cổ phần 32.', { ...STOCK, asset }).problems).toEqual([]);
   });
@@ -315,7 +317,7 @@ describe('validateProse', () => {
         const formattedValue = formatFigureValue({ id, value, date: null }, { kind: 'stock', currency: 'VND' }, locale);
         const text = `${FIGURE_DEFINITIONS[id][locale]}: ${formattedValue}.`;
 
-        expect(validateProse(text, createEvidence({ [id]: value })).problems).toEqual([]);
+        expect(validateProse(text, createTestEvidence({ [id]: value })).problems).toEqual([]);
       }),
       { seed: 1, numRuns: 1_000 },
     );

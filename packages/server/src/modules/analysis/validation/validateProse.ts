@@ -1,17 +1,11 @@
-import type { Asset, Figure, FigureId } from '@phin/core';
+import { getDisplaySymbol, type FigureId } from '@phin/core';
 
-import { checkFigures } from './checkFigures';
-import { findContradiction, type TrendFacts } from './findContradiction';
-import { findOrder } from './findOrder';
-import { normalizeProse, splitSentences } from './pattern';
-
-/** The part of a snapshot that one prompt contained. */
-export interface Evidence {
-  asset: Pick<Asset, 'symbol' | 'name' | 'nameEn'>;
-  technicals: TrendFacts;
-  figures: readonly Figure[];
-  headlines: readonly { headline: string }[];
-}
+import type { Evidence } from './evidence';
+import { findContradiction } from './findContradiction';
+import { checkFigures } from './numbers/checkFigures';
+import { findUnsupportedNumberWords } from './numbers/numberWords';
+import { findOrder } from './orders/findOrder';
+import { normalizeProse, splitSentences } from './sentences';
 
 export interface ProseValidation {
   citedFigureIds: FigureId[];
@@ -19,30 +13,32 @@ export interface ProseValidation {
   problems: string[];
 }
 
-/** The digits in a name such as "Công ty Cổ phần 32" or "X20" are not a figure. */
-function replaceAssetNames(text: string, { name, nameEn, symbol }: Evidence['asset']): string {
-  return [name, nameEn ?? name, symbol]
+/** Writes "stock" for the asset's symbol, and for a name whose digits would read as a figure: "Công ty Cổ phần 32". */
+function normalizeAssetProse(text: string, { name, nameEn, symbol }: Evidence['asset']): string {
+  const prose = text.replace(/[\p{L}\p{N}]+/gu, (word) => (word === getDisplaySymbol(symbol) ? 'stock' : word));
+  return [name, nameEn ?? name]
     .filter((assetName) => /\d/.test(assetName))
-    .reduce((result, assetName) => result.replaceAll(normalizeProse(assetName), 'stock'), text);
+    .reduce((result, assetName) => result.replaceAll(normalizeProse(assetName), 'stock'), normalizeProse(prose));
 }
 
 /** Checks that `text` invents no figure, gives no order to trade and does not contradict the computed trend. */
-export function validateProse(text: string, { asset, technicals, figures, headlines }: Evidence): ProseValidation {
-  const headlineTexts = headlines.map(({ headline }) => headline);
+export function validateProse(text: string, evidence: Evidence): ProseValidation {
   const citedFigureIds = new Set<FigureId>();
   const problems: string[] = [];
 
-  for (const sentence of splitSentences(replaceAssetNames(normalizeProse(text), asset))) {
-    const check = checkFigures(sentence, figures, headlineTexts);
+  for (const sentence of splitSentences(normalizeAssetProse(text, evidence.asset))) {
+    const check = checkFigures(sentence, evidence);
     for (const id of check.citedFigureIds) citedFigureIds.add(id);
-    for (const number of check.unsupportedNumbers) {
+
+    const numberWords = findUnsupportedNumberWords(sentence, check.citedFigureIds, evidence);
+    for (const number of [...check.unsupportedNumbers, ...numberWords]) {
       problems.push(`"${number}" does not match the value, label or sign of any figure. Copy a figure or remove it.`);
     }
 
     const order = findOrder(sentence);
     if (order) problems.push(`"${order}" tells the reader to trade. Describe the data instead.`);
 
-    const contradiction = findContradiction(sentence, asset.symbol, technicals);
+    const contradiction = findContradiction(sentence, evidence.technicals);
     if (contradiction) problems.push(`"${contradiction}" contradicts the data.`);
   }
   return { citedFigureIds: [...citedFigureIds], problems };

@@ -1,4 +1,4 @@
-import { compilePattern } from './pattern';
+import { compilePattern } from '../pattern';
 import type { Quantity } from './quantities';
 
 /** A number is ordinary when every given pattern matches its part of the sentence. */
@@ -18,7 +18,7 @@ const RSI_WORDS = 'rsi|quá mua|quá bán|overbought|oversold';
 const RSI_READING = String.raw`rsi(?: ?\(?14\)?)?(?: (?:hiện|đang|là|đạt|ở|mức|is|now|at|of|reads|stands))*:? `;
 /** A small number before one of these words is a price, a ratio or a count that the snapshot holds. */
 const FIGURE_FOLLOWING_WORDS =
-  'và|hoặc|đến|nếu|khi|thì|là|trong|rồi|nhưng|quỹ|mã|of its|up|down|peers|stocks|and|or|to|if|when|is|in|as|but|before|while|would|could|funds?|times (?:the|its|book|earnings)';
+  'và|hoặc|đến|nếu|khi|thì|là|trong|rồi|nhưng|quỹ|mã|of its|up|down|(?:sector )?peers|gainers|decliners|stocks|and|or|to|if|when|is|in|as|but|before|while|would|could|funds?|times (?:the|its|book|earnings)';
 
 /** Terms whose digits would read as a quantity or as several: "9M 2026" is not nine million. */
 const TERMS = [
@@ -55,7 +55,10 @@ const RULES: OrdinaryNumberRule[] = [
   },
   // RSI thresholds: "RSI dưới ngưỡng 70", but not "RSI ở mức 70".
   { digits: RSI_THRESHOLD, textBefore: compilePattern`\b${RSI_WORDS}.*(?<!${RSI_READING})$` },
+  { digits: RSI_THRESHOLD, textAfter: /^ \(?(?:quá mua|quá bán|overbought|oversold)/ },
   { digits: /^100$/, textBefore: compilePattern`\b(?:thang|thang điểm|out of) $` },
+  // The parity of a ratio: "P/B dưới 1".
+  { digits: /^1([.,]00?)?$/, textBefore: compilePattern`\b(?:p\/b|nợ|debt)\b.* (?:dưới|trên|hơn|below|under|above) $` },
   // List markers: "1. Thanh khoản", "(1) thanh khoản; (2) khối ngoại", "Risk 1:".
   {
     digits: /^[1-9]$/,

@@ -1,6 +1,6 @@
 import { NUMBER_SEPARATORS } from '@phin/core';
 
-import { compilePattern } from './pattern';
+import { compilePattern, findMatches } from '../pattern';
 
 /** One interpretation of a number's digits. `step` is the value of its last non-zero digit's position. */
 export interface Reading {
@@ -41,16 +41,25 @@ const CURRENCY_PREFIX = String.raw`(?<currency>\$|₫|\b(?:vnd|usd) ?)`;
 const SUFFIX = String.raw` ?(?<suffix>${SUFFIXES.join('|')})\b`;
 /** In "47-48 nghìn" the suffix belongs to both numbers. */
 const RANGE_SUFFIX = String.raw`(?= ?(?:-|–|đến|to) ?${DIGITS} ?(?<rangeSuffix>${SUFFIXES.join('|')})\b)`;
-const QUANTITY_PATTERN = new RegExp(
-  compilePattern`${SIGN}?${CURRENCY_PREFIX}?(?<digits>${DIGITS})${[SUFFIX, RANGE_SUFFIX, '']}`,
-  'gu',
-);
+const QUANTITY_PATTERN = compilePattern`${SIGN}?${CURRENCY_PREFIX}?(?<digits>${DIGITS})${[SUFFIX, RANGE_SUFFIX, '']}`;
 
 const DEGREE_WORDS = 'mạnh|nhẹ|thêm|khoảng|gần|hơn|tới|by|of|about|around|nearly|over|a net';
-const RISE_WORDS = 'tăng|tăng trưởng|mua ròng|up|rose|risen|gain|gained|grew|growth|bought|net buying';
-const FALL_WORDS = 'giảm|mất|âm|lỗ|bán ròng|down|fell|fallen|lost|loss|dropped|declined|negative|sold|net selling';
+const RISE_NOUNS = 'gain|rise|rally|increase|growth|inflow';
+const FALL_NOUNS = 'loss|fall|drop|decline|decrease|outflow';
+const RISE_WORDS = [
+  RISE_NOUNS,
+  'tăng|tăng trưởng|đi lên|mua ròng',
+  'up|rose|risen|gained|grew|climbed|advanced|jumped|rallied|surged|increased|bought|net buy(?:ing|ers)',
+];
+const FALL_WORDS = [
+  FALL_NOUNS,
+  'giảm|mất|âm|lỗ|đi xuống|(?:bán|rút) ròng',
+  'down|fell|fallen|lost|dropped|declined|slipped|slid|shed|negative|sold|net sell(?:ing|ers)',
+];
 const RISE_PATTERN = compilePattern`\b${RISE_WORDS}(?: ${DEGREE_WORDS})* $`;
 const FALL_PATTERN = compilePattern`\b${FALL_WORDS}(?: ${DEGREE_WORDS})* $`;
+const TRAILING_RISE_PATTERN = compilePattern`^(?: vnd)? ${RISE_NOUNS}\b`;
+const TRAILING_FALL_PATTERN = compilePattern`^(?: vnd)? ${FALL_NOUNS}\b`;
 
 const NUMBER_FORMATS = Object.values(NUMBER_SEPARATORS).map(({ group, decimal }) => ({
   group,
@@ -78,26 +87,29 @@ function getWrittenUnit(suffix: string, currency: string | undefined): WrittenUn
   return suffix || currency ? 'amount' : 'none';
 }
 
-function getDirection(sign: string | undefined, textBefore: string): Quantity['direction'] {
+function getDirection(sign: string | undefined, textBefore: string, textAfter: string): Quantity['direction'] {
   if (sign !== undefined) return sign === '+' ? 1 : -1;
   if (FALL_PATTERN.test(textBefore)) return -1;
-  return RISE_PATTERN.test(textBefore) ? 1 : 0;
+  if (RISE_PATTERN.test(textBefore)) return 1;
+  if (TRAILING_FALL_PATTERN.test(textAfter)) return -1;
+  return TRAILING_RISE_PATTERN.test(textAfter) ? 1 : 0;
 }
 
 /** Returns every number in `sentence`, which must come from `normalizeProse`. */
 export function extractQuantities(sentence: string): Quantity[] {
-  return [...sentence.matchAll(QUANTITY_PATTERN)].map((match) => {
+  return findMatches(sentence, QUANTITY_PATTERN).map((match) => {
     const { sign, currency, digits = '', rangeSuffix = '', suffix = rangeSuffix } = match.groups ?? {};
     const factor = SCALES.find(({ words }) => words.includes(suffix))?.factor ?? 1;
     const textBefore = sentence.slice(0, match.index);
+    const textAfter = sentence.slice(match.index + match[0].length);
     return {
       text: match[0],
       digits,
       readings: parseReadings(digits, factor),
       unit: getWrittenUnit(suffix, currency),
-      direction: getDirection(sign, textBefore),
+      direction: getDirection(sign, textBefore, textAfter),
       textBefore,
-      textAfter: sentence.slice(match.index + match[0].length),
+      textAfter,
     };
   });
 }
