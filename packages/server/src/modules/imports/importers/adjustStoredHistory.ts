@@ -15,25 +15,24 @@ import { readCandleRows, type Series } from '../../market/storedCandles';
 /** Bounds memory for a long minute series. It covers 40 years of a stock's daily candles. */
 const MAX_COMPARED_CANDLE_COUNT = 10_000;
 
-/** Creates `overlapping_rows`: the file's version of stored candles, for each series that is more than corrected. */
-async function createOverlapTable(transaction: Database): Promise<void> {
+/** Creates `rewritten_rows`: the file's candles of each series that has more changes than a correction. */
+async function createRewrittenRows(transaction: Database): Promise<void> {
   await sql`
-    CREATE TEMPORARY TABLE overlapping_rows ON COMMIT DROP AS
+    CREATE TEMPORARY TABLE rewritten_rows ON COMMIT DROP AS
     SELECT DISTINCT ON (symbol, timeframe, t) staged_rows.*
     FROM staged_rows
     JOIN (
       SELECT symbol, timeframe FROM changed_rows WHERE NOT is_new
       GROUP BY symbol, timeframe HAVING count(*) >= ${sql.lit(MIN_ADJUSTED_CANDLE_COUNT)}
     ) AS rewritten_series USING (symbol, timeframe)
-    JOIN candles USING (symbol, timeframe, t)
     ORDER BY symbol, timeframe, t, row_index DESC;
-    CREATE INDEX ON overlapping_rows (symbol, timeframe, t)
+    CREATE INDEX ON rewritten_rows (symbol, timeframe, t)
   `.execute(transaction);
 }
 
 async function listRewrittenSeries(transaction: Database): Promise<Series[]> {
   const { rows } = await sql<{ symbol: string; kind: AssetKind; timeframe: StoredTimeframe }>`
-    SELECT DISTINCT symbol, kind, timeframe FROM overlapping_rows JOIN assets USING (symbol)
+    SELECT DISTINCT symbol, kind, timeframe FROM rewritten_rows JOIN assets USING (symbol)
   `.execute(transaction);
   return rows.map(({ timeframe, ...asset }) => ({ asset, timeframe }));
 }
@@ -42,28 +41,30 @@ async function findImportedAdjustment(transaction: Database, series: Series): Pr
   const { asset, timeframe } = series;
   const { symbol, kind } = asset;
   const storedCandles = await readCandleRows(transaction, { symbol, timeframe, limit: MAX_COMPARED_CANDLE_COUNT });
+  const newestStoredTime = storedCandles.at(-1)?.t;
   const { rows: importedCandles } = await sql<Candle>`
-    SELECT t, o, h, l, c, v FROM overlapping_rows WHERE symbol = ${symbol} AND timeframe = ${timeframe}
+    SELECT t, o, h, l, c, v FROM rewritten_rows
+    WHERE symbol = ${symbol} AND timeframe = ${timeframe} AND t <= ${newestStoredTime}
     ORDER BY t DESC LIMIT ${MAX_COMPARED_CANDLE_COUNT}
   `.execute(transaction);
 
   const adjustment = findPriceAdjustment(storedCandles, importedCandles, kind);
   if (adjustment === null || isUnitMismatch(adjustment, kind)) return null;
   // A file that ends inside the adjusted range does not show which of the later stored candles the ratio applies to.
-  const isEndKnown = adjustment.endTime !== undefined || importedCandles[0]?.t === storedCandles.at(-1)?.t;
+  const isEndKnown = adjustment.endTime !== undefined || importedCandles[0]?.t === newestStoredTime;
   return isEndKnown ? adjustment : null;
 }
 
 /** Applies the splits and dividends that the staged candles show, and returns the number of adjusted series. */
 export async function adjustStoredHistory(transaction: Database): Promise<number> {
-  await createOverlapTable(transaction);
+  await createRewrittenRows(transaction);
   let adjustedCount = 0;
   for (const series of await listRewrittenSeries(transaction)) {
     const adjustment = await findImportedAdjustment(transaction, series);
     if (adjustment === null) continue;
 
-    const retainedFilter = sql<SqlBool>`NOT EXISTS (
-      SELECT FROM overlapping_rows WHERE (symbol, timeframe, t) = (candles.symbol, candles.timeframe, candles.t)
+    const retainedFilter = sql<SqlBool>`t NOT IN (
+      SELECT t FROM rewritten_rows WHERE symbol = ${series.asset.symbol} AND timeframe = ${series.timeframe}
     )`;
     await applyPriceAdjustment(transaction, series, adjustment, retainedFilter);
     adjustedCount++;
