@@ -9,8 +9,9 @@ import { ApiError } from './ApiError';
 
 function convertToApiError(error: FastifyError): ApiError {
   const { statusCode = 500 } = error;
-  if (statusCode === 413)
+  if (statusCode === 413) {
     return new ApiError('payload_too_large', `Request body exceeds ${MAX_REQUEST_BODY_BYTES} bytes`);
+  }
   if (statusCode === 429) return new ApiError('rate_limited', error.message);
   if (statusCode < 500) return new ApiError('invalid_request', error.message);
   if (isConnectionError(error)) return new ApiError('service_unavailable', 'The database is unavailable');

@@ -58,8 +58,9 @@ describe('code rate limits', () => {
 
   it('refuses the 201st code in an hour only for the same IPv6 subnet', async () => {
     const server = await createTestServer();
-    for (let index = 0; index < 200; index++)
+    for (let index = 0; index < 200; index++) {
       await requestCode(server, `user${index}@example.com`, `2001:db8::${index}`);
+    }
 
     const results = [
       await requestCode(server, EMAIL, '2001:db8::ffff'),

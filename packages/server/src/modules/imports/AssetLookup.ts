@@ -42,8 +42,9 @@ export class AssetLookup {
   readAsset(cell: Cell): KnownAsset | undefined {
     if (cell.text === '') throw createCellError(cell, 'is not a symbol');
     const asset = this.findAsset(cell.text);
-    if (!asset && this.unknownSymbolExamples.size < MAX_UNKNOWN_EXAMPLE_COUNT)
+    if (!asset && this.unknownSymbolExamples.size < MAX_UNKNOWN_EXAMPLE_COUNT) {
       this.unknownSymbolExamples.add(cell.text);
+    }
     return asset;
   }
 }

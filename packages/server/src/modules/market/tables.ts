@@ -1,6 +1,6 @@
 import type { Generated, JSONColumnType } from 'kysely';
 
-import type { AssetKind, Currency, Exchange, StoredTimeframe } from '@phin/core';
+import type { AssetKind, Candle, Currency, Exchange, StoredTimeframe } from '@phin/core';
 
 import type { SourceQuote } from './buildQuote';
 
@@ -24,17 +24,7 @@ export interface MarketTables {
     delistedAt: Date | null;
     updatedAt: Generated<Date>;
   };
-  /** `t` is the start of the bucket, in epoch milliseconds. */
-  candles: {
-    symbol: string;
-    timeframe: StoredTimeframe;
-    t: number;
-    o: number;
-    h: number;
-    l: number;
-    c: number;
-    v: number;
-  };
+  candles: Candle & { symbol: string; timeframe: StoredTimeframe };
   referencePrices: {
     symbol: string;
     date: string;

@@ -60,8 +60,9 @@ function planWrites(
     itemsByUrl.set(item.url, storedItem);
     const isSameFeed = storedItem.source === item.source && storedItem.category === item.category;
     const revision = pickRevision(item);
-    if (isSameFeed && !isDeepStrictEqual(revision, pickRevision(storedItem)))
+    if (isSameFeed && !isDeepStrictEqual(revision, pickRevision(storedItem))) {
       revisionsById.set(storedItem.id, revision);
+    }
   }
   return { newItems, revisionsById };
 }

@@ -27,8 +27,9 @@ export function screenStocks(stocks: readonly QuotedStock[], baselines: Screener
 
     const baseline = baselines.get(symbol);
     if (!baseline) continue;
-    if (volume >= Math.max(MIN_SPIKE_VOLUME, VOLUME_SPIKE_RATIO * baseline.averageVolume))
+    if (volume >= Math.max(MIN_SPIKE_VOLUME, VOLUME_SPIKE_RATIO * baseline.averageVolume)) {
       symbols.volumeSpike.push(symbol);
+    }
     if ((high ?? last) > baseline.yearHigh) symbols.yearHigh.push(symbol);
 
     const rsi = calculateRsi([...baseline.closes, last], RSI_PERIOD).at(-1) ?? NaN;

@@ -58,8 +58,9 @@ function validateHeader<Column extends string>(
     .filter((column) => !definitions[column].isOptional && !columnIndexes.has(column))
     .map((column) => quoteText(definitions[column].names[0]))
     .join(', ');
-  if (columnIndexes.size === 0)
+  if (columnIndexes.size === 0) {
     throw new ImportError(`The file has no header line. Expected columns: ${missingNames}.`);
+  }
   if (missingNames !== '') throw new ImportError(`Line ${lineNumber}: the header has no column ${missingNames}.`);
 
   const normalizedNames = names.map(normalizeName);

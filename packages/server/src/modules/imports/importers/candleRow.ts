@@ -38,8 +38,9 @@ function readBucket(row: CsvRow<CandleColumn>, kind: AssetKind): Pick<CandleRow,
   const time = getInstant(dateTime, kind);
   detectors.timeframe.observeTime(row.getCell('date'), timeOfDayMs ? time : dayStart, timeOfDayMs ?? 0);
 
-  if (format.timeframe === '1D' || timeOfDayMs === null)
+  if (format.timeframe === '1D' || timeOfDayMs === null) {
     return { timeframe: '1D', t: getTradingDayStart(dateTime, kind) };
+  }
   if (offsetMs === null && hasExchangeSessions(kind) && !isNearTradingHours(timeOfDayMs)) {
     const predicate = 'is outside trading hours in Vietnam time. If the times are in UTC, end each with Z';
     throw createCellError(row.getCell('date'), predicate);
