@@ -1,11 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { getReportRoute, hideReportRoute, unlockReportRoute } from '@phin/core';
+import { deleteAccountRoute, getReportRoute, hideReportRoute, unlockReportRoute } from '@phin/core';
 
 import { LOCKED_SENTENCE, publishTestReport } from '../../testing/reportFixtures';
 import { createTestServer } from '../../testing/testServer';
 import { createTestUser } from '../../testing/testUser';
 import { createFundedUser, getBalance, listLedgerDeltas } from '../../testing/walletFixtures';
+import { unlockReport } from './unlockReport';
 
 async function createSale({ price = 10, balance = 100 } = {}) {
   const server = await createTestServer();
@@ -73,6 +74,13 @@ describe('POST /reports/:id/unlock', () => {
 
     expect(response.statusCode).toBe(402);
     expect(await buyer.callRoute(getReportRoute, { params })).toMatchObject({ isUnlocked: false, unlockCount: 0 });
+  });
+
+  it('rejects a buyer whose account was deleted after the request was authenticated', async () => {
+    const { server, buyer, params } = await createSale();
+    await buyer.callRoute(deleteAccountRoute);
+
+    await expect(unlockReport(server.context, buyer.id, params.id)).rejects.toMatchObject({ code: 'unauthorized' });
   });
 
   it('rejects the author', async () => {

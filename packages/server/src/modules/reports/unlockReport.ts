@@ -2,6 +2,7 @@ import { calculateAuthorEarning } from '@phin/core';
 
 import type { ServerContext } from '../../context';
 import { ApiError } from '../../http/ApiError';
+import { lockActiveUser } from '../accounts/users';
 import { changeBalance, lockWallets } from '../wallet/ledger';
 import { createReportNotFoundError, IS_LISTED } from './reportQueries';
 
@@ -12,16 +13,15 @@ export async function unlockReport(
   reportId: string,
 ): Promise<void> {
   // Neither column ever changes, so reading them needs no lock.
-  const report = await database
+  const { authorId, price } = await database
     .selectFrom('reports')
     .select(['authorId', 'price'])
     .where('id', '=', reportId)
-    .executeTakeFirst();
-  if (report === undefined) throw createReportNotFoundError(reportId);
-  const { authorId, price } = report;
+    .executeTakeFirstOrThrow(() => createReportNotFoundError(reportId));
   if (authorId === userId) throw new ApiError('own_report', 'An author cannot unlock their own report');
 
   await database.transaction().execute(async (transaction) => {
+    await lockActiveUser(transaction, userId);
     await lockWallets(transaction, [userId, authorId]);
     const time = clock.getTime();
     const unlock = await transaction

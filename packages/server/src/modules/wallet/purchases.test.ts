@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { deleteAccountRoute, getWalletRoute, redeemReceiptRoute } from '@phin/core';
 
@@ -6,8 +6,8 @@ import { createTestServer } from '../../testing/testServer';
 import { createTestUser } from '../../testing/testUser';
 import { createTestPurchase, getBalance, listLedgerDeltas, testReceiptVerifier } from '../../testing/walletFixtures';
 
-async function createAccounts() {
-  const server = await createTestServer({ receiptVerifier: testReceiptVerifier });
+async function createAccounts(receiptVerifier = testReceiptVerifier) {
+  const server = await createTestServer({ receiptVerifier });
   return { server, buyer: await createTestUser(server), otherUser: await createTestUser(server) };
 }
 
@@ -52,6 +52,21 @@ describe('POST /purchases with a Coffee pack', () => {
     const response = await otherUser.sendRequest(redeemReceiptRoute, { body });
 
     expect(response.json()).toMatchObject({ code: 'receipt_already_used' });
+  });
+
+  it('keeps a pack for the next account when its buyer is deleted during the verification', async () => {
+    const verifyReceipt = vi.fn((receipt: string) => testReceiptVerifier.verifyReceipt(receipt));
+    const { buyer, otherUser } = await createAccounts({ verifyReceipt });
+    verifyReceipt.mockImplementationOnce(async (receipt) => {
+      await buyer.callRoute(deleteAccountRoute);
+      return testReceiptVerifier.verifyReceipt(receipt);
+    });
+    const body = createTestPurchase('coffee_50');
+    await buyer.sendRequest(redeemReceiptRoute, { body });
+
+    await otherUser.sendRequest(redeemReceiptRoute, { body });
+
+    expect(await getBalance(otherUser)).toBe(50);
   });
 
   it('rejects a receipt that is sent with the productId of a larger pack', async () => {

@@ -5,6 +5,7 @@ import { COFFEE_BY_PACK_ID, type CoffeePackId, type StorePurchase } from '@phin/
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { ApiError } from '../../http/ApiError';
+import { lockActiveUser } from '../accounts/users';
 import { changeBalance, lockWallets } from './ledger';
 
 interface NewPurchase {
@@ -70,6 +71,8 @@ export async function redeemReceipt(
   const purchase = { transactionId, userId, source, createdAt: new Date(clock.getTime()) };
 
   const owner = await database.transaction().execute(async (transaction) => {
+    // The account can be deleted while the store is asked. The receipt must then stay uncredited, for Restore.
+    await lockActiveUser(transaction, userId);
     await lockWallets(transaction, [userId]);
     if (verifiedReceipt.productId === 'vip') {
       await saveSubscription(transaction, purchase, new Date(verifiedReceipt.expiresAt));

@@ -2,10 +2,22 @@ import { describe, expect, it } from 'vitest';
 
 import { loadVersionedStorage } from '../../../storage/versionedStorage';
 import { createMemoryStorage } from '../../../testing/memoryStorage';
-import { releaseReceipts, saveReceipts, setCheckoutBuyer } from './receiptStorage';
+import { releaseReceipts, removeReceipt, saveReceipts, setCheckoutBuyer, storedReceipts } from './receiptStorage';
 
 const PACK = { productId: 'coffee_50', transactionId: 'pack', receipt: 'pack-receipt' } as const;
 const SUBSCRIPTION = { productId: 'vip', transactionId: 'subscription', receipt: 'vip-receipt' } as const;
+
+describe('removeReceipt', () => {
+  it('keeps a renewal that was saved while the previous receipt was being sent', async () => {
+    const storage = await loadVersionedStorage(createMemoryStorage());
+    await saveReceipts(storage, [SUBSCRIPTION], 'buyer');
+    await saveReceipts(storage, [{ ...SUBSCRIPTION, receipt: 'renewal-receipt' }], 'buyer');
+
+    await removeReceipt(storage, SUBSCRIPTION);
+
+    expect(storage.get(storedReceipts)).toMatchObject([{ receipt: 'renewal-receipt' }]);
+  });
+});
 
 describe('releaseReceipts', () => {
   it.each([

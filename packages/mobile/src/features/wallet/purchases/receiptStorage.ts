@@ -55,8 +55,10 @@ export async function saveReceipts(
   return receipts;
 }
 
-export async function removeReceipt(storage: VersionedStorage, receipt: SavedReceipt): Promise<void> {
-  await storage.set(storedReceipts, listOtherReceipts(storage, receipt));
+/** Compares the receipt itself, because a renewal saved in the meantime has the same `transactionId`. */
+export async function removeReceipt(storage: VersionedStorage, { receipt }: StorePurchase): Promise<void> {
+  const otherReceipts = storage.get(storedReceipts).filter((savedReceipt) => savedReceipt.receipt !== receipt);
+  await storage.set(storedReceipts, otherReceipts);
 }
 
 /** Forgets a deleted account's claim to its unconfirmed purchases, so that Restore can give them to the next account. */
