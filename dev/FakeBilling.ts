@@ -17,7 +17,7 @@ const PRODUCTS: StoreProduct[] = [
 ];
 
 /**
- * `delay` charges at once and answers five seconds later, which leaves time to kill the app in between.
+ * `delay` charges at once and resolves five seconds later, which leaves time to kill the app in between.
  * `unavailable` lists no products, as the release app does.
  */
 export const BILLING_BEHAVIORS = ['succeed', 'cancel', 'fail', 'delay', 'unavailable'] as const;

@@ -92,7 +92,7 @@ it.each([
   await expect(generateQuickScan(context)).rejects.toMatchObject({ name: expectedName });
 });
 
-it('with the behavior "hang" does not answer before the deadline', async () => {
+it('with the behavior "hang" does not respond before the deadline', async () => {
   const { server, context } = await connectModel(RISING_STOCK, 'vi');
   server.setBehavior('hang');
 

@@ -10,7 +10,7 @@ import { writeOutput } from './writeOutput';
 
 export interface ModelServer {
   baseUrl: string;
-  /** `fail` answers 500, `hang` never answers, and `invalid` answers with an invented price and an order to buy. */
+  /** `fail` returns 500, `hang` never responds, and `invalid` returns an invented price and an order to buy. */
   setBehavior(behavior: ModelBehavior): void;
   /** Sets the time that each call takes. */
   setDelay(delayMs: number): void;

@@ -97,7 +97,7 @@ function writeContrarian(data: PromptData): object {
   const specialist = cards.find(({ stance }) => stance === majorityStance) ?? cards[0];
   const opening = writeSentences([debate.CHALLENGE], data, specialist?.name);
   const evidence = [
-    ...writeSentences([debate.CROWD_DOUBTS[side]], data),
+    ...writeSentences([debate.CONTRARIAN_ARGUMENTS[side]], data),
     ...writeEvidence([market.MONTH_MOVE], data, side),
   ];
   return { respondsTo: specialist?.role, argument: joinSentences([...opening, ...evidence]), stance: side };

@@ -92,7 +92,7 @@ export const LIMITED_DATA: Topic = [
   },
 ];
 
-export const CROWD_DOUBTS: Record<Exclude<Stance, 'neutral'>, Topic> = {
+export const CONTRARIAN_ARGUMENTS: Record<Exclude<Stance, 'neutral'>, Topic> = {
   bullish: [
     {
       score: 1,

@@ -1,3 +1,4 @@
 export * from './billing';
 export * from './pricing';
+export * from './routes';
 export * from './wallet';

@@ -1,3 +1,5 @@
+import type { RunKind } from '../analysis';
+
 export const QUICK_SCAN_COST = 1;
 export const COUNCIL_COST = 5;
 export const VIP_FREE_SCANS_PER_DAY = 3;
@@ -6,10 +8,7 @@ export const VIP_COUNCIL_COST = Math.ceil((COUNCIL_COST * (100 - VIP_COUNCIL_DIS
 export const AUTHOR_SHARE_PERCENT = 70;
 
 /** The Coffee that a user's next run costs, by run kind. */
-export interface RunCosts {
-  quick_scan: number;
-  council: number;
-}
+export type RunCosts = Record<RunKind, number>;
 
 export const STANDARD_RUN_COSTS: RunCosts = { quick_scan: QUICK_SCAN_COST, council: COUNCIL_COST };
 

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import { createPageSchema, defineRoute, idSchema, pageQuerySchema, timestampSchema } from '../api';
-import { storePurchaseSchema } from './billing';
+import { idSchema, timestampSchema } from '../api';
 
-export const entitlementSchema = z.object({
+const entitlementSchema = z.object({
   vip: z.boolean(),
   /** The end of the latest VIP term, also after it has passed. Null for a user who was never VIP. */
   expiresAt: timestampSchema.nullable(),
@@ -24,7 +23,7 @@ export const walletSchema = z.object({
 });
 export type Wallet = z.infer<typeof walletSchema>;
 
-export const LEDGER_REASONS = [
+const LEDGER_REASONS = [
   'purchase',
   'quick_scan',
   'council',
@@ -48,29 +47,3 @@ export const ledgerEntrySchema = z.object({
   createdAt: timestampSchema,
 });
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
-
-export const getWalletRoute = defineRoute({
-  method: 'GET',
-  path: '/wallet',
-  summary: "Get the balance, the VIP entitlement and this user's run costs",
-  access: 'user',
-  response: walletSchema,
-});
-
-export const listLedgerEntriesRoute = defineRoute({
-  method: 'GET',
-  path: '/wallet/ledger',
-  summary: 'List the changes of the balance, newest first',
-  access: 'user',
-  query: pageQuerySchema,
-  response: createPageSchema(ledgerEntrySchema),
-});
-
-export const redeemReceiptRoute = defineRoute({
-  method: 'POST',
-  path: '/purchases',
-  summary: 'Verify a store receipt and credit it, once per transaction',
-  access: 'user',
-  body: storePurchaseSchema.pick({ productId: true, receipt: true }),
-  response: walletSchema,
-});

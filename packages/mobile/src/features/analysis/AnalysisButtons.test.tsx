@@ -37,15 +37,21 @@ describe('AnalysisButtons', () => {
     expect(screen.getByText('4 Coffee')).toBeOnTheScreen();
   });
 
-  it('starts a scan at the displayed cost and opens it', async () => {
-    const { server, getCurrentRoute } = await renderButtons(stubWallet(VIP_PRICING));
+  it('starts a scan at the displayed cost', async () => {
+    const { server } = await renderButtons(stubWallet(VIP_PRICING));
 
     await pressScan(/Free/);
 
+    const expectedBody = { symbol: 'HPG', kind: 'quick_scan', expectedCost: 0 };
+    await waitFor(() => expect(server.getRequests(createRunRoute)).toMatchObject([{ body: expectedBody }]));
+  });
+
+  it('opens the scan that it started', async () => {
+    const { getCurrentRoute } = await renderButtons();
+
+    await pressScan();
+
     await waitFor(() => expect(getCurrentRoute().name).toBe('QuickScan'));
-    expect(server.getRequests(createRunRoute)).toMatchObject([
-      { body: { symbol: 'HPG', kind: 'quick_scan', expectedCost: 0 } },
-    ]);
   });
 
   it('ignores a press that arrives while the result is opening', async () => {
@@ -68,7 +74,7 @@ describe('AnalysisButtons', () => {
     expect(server.getRequests(createRunRoute)).toEqual([]);
   });
 
-  it('asks a guest to sign in, and starts no run after the sign-in', async () => {
+  it('does not resume the scan of a guest after the sign-in', async () => {
     const { server, runtime } = await renderComponent(<AnalysisButtons symbol="HPG" />, {
       stubs: [stubWallet(VIP_PRICING)],
     });

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useIsOnline } from '../../api';
-import { SPACING } from '../../theme';
 import { Button } from '../../ui';
 import { KIND_ICONS } from './appearance';
+import { buttonRowStyles } from './buttonRowStyles';
 import { NewCouncilButton } from './council/NewCouncilButton';
 import { useStartRun } from './runs/useStartRun';
 
@@ -18,7 +18,7 @@ export function AnalysisButtons({ symbol }: { symbol: string }): ReactElement {
   const scan = useStartRun('quick_scan', (runId) => navigation.navigate('QuickScan', { runId }));
 
   return (
-    <View style={styles.row}>
+    <View style={buttonRowStyles.row}>
       <Button
         variant="secondary"
         icon={KIND_ICONS.quick_scan}
@@ -27,11 +27,9 @@ export function AnalysisButtons({ symbol }: { symbol: string }): ReactElement {
         isDisabled={!isOnline}
         isLoading={scan.isStarting}
         onPress={() => scan.startRun({ symbol })}
-        style={styles.button}
+        style={buttonRowStyles.button}
       />
-      <NewCouncilButton variant="secondary" label={t('kinds.council')} symbol={symbol} style={styles.button} />
+      <NewCouncilButton variant="secondary" label={t('kinds.council')} symbol={symbol} style={buttonRowStyles.button} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: SPACING.sm }, button: { flex: 1 } });

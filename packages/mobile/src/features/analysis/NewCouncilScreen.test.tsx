@@ -19,19 +19,25 @@ function getStartButton() {
 }
 
 describe('NewCouncilScreen', () => {
-  it('starts a session with the trimmed question and opens it', async () => {
-    const { server, getCurrentRoute } = await renderForm({ symbol: 'HPG' });
+  it('starts a session with the trimmed question', async () => {
+    const { server } = await renderForm({ symbol: 'HPG' });
     fireEvent.changeText(getQuestionField(), ' Is steel recovering? ');
 
     await userEvent.press(getStartButton());
 
-    await waitFor(() => expect(getCurrentRoute().name).toBe('CouncilSession'));
-    expect(server.getRequests(createRunRoute)).toMatchObject([
-      { body: { symbol: 'HPG', kind: 'council', question: 'Is steel recovering?', expectedCost: 5 } },
-    ]);
+    const expectedBody = { symbol: 'HPG', kind: 'council', question: 'Is steel recovering?', expectedCost: 5 };
+    await waitFor(() => expect(server.getRequests(createRunRoute)).toMatchObject([{ body: expectedBody }]));
   });
 
-  it('asks for an asset first, and choosing one starts no run', async () => {
+  it('opens the session that it started', async () => {
+    const { getCurrentRoute } = await renderForm({ symbol: 'HPG' });
+
+    await userEvent.press(getStartButton());
+
+    await waitFor(() => expect(getCurrentRoute().name).toBe('CouncilSession'));
+  });
+
+  it('only selects an asset when Start is pressed without one', async () => {
     const { server, getCurrentRoute } = await renderForm({});
 
     await userEvent.press(getStartButton());

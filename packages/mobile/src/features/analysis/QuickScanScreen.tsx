@@ -1,11 +1,11 @@
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { StackScreenProps } from '../../navigation';
-import { SPACING } from '../../theme';
 import { Button, ScrollContent } from '../../ui';
+import { buttonRowStyles } from './buttonRowStyles';
 import { NewCouncilButton } from './council/NewCouncilButton';
 import { ScanProgress } from './quickScan/ScanProgress';
 import { ScanResult } from './quickScan/ScanResult';
@@ -18,15 +18,20 @@ export function QuickScanScreen({ navigation, route }: StackScreenProps<'QuickSc
   const run = query.data?.kind === 'quick_scan' ? query.data : undefined;
 
   const footer = run?.status === 'done' && (
-    <View style={styles.actions}>
+    <View style={buttonRowStyles.row}>
       <Button
         variant="secondary"
         icon={ChartCandlestick}
         label={t('scan.openChart')}
         onPress={() => navigation.navigate('Chart', { symbol: run.symbol })}
-        style={styles.action}
+        style={buttonRowStyles.button}
       />
-      <NewCouncilButton variant="secondary" label={t('kinds.council')} symbol={run.symbol} style={styles.action} />
+      <NewCouncilButton
+        variant="secondary"
+        label={t('kinds.council')}
+        symbol={run.symbol}
+        style={buttonRowStyles.button}
+      />
     </View>
   );
 
@@ -36,5 +41,3 @@ export function QuickScanScreen({ navigation, route }: StackScreenProps<'QuickSc
     </RunScreen>
   );
 }
-
-const styles = StyleSheet.create({ actions: { flexDirection: 'row', gap: SPACING.sm }, action: { flex: 1 } });

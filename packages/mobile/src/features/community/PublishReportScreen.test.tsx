@@ -61,15 +61,21 @@ describe('PublishReportScreen', () => {
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('FPT after earnings');
   });
 
-  it('publishes and then opens the report', async () => {
-    const { server, getCurrentRoute } = await renderDraft();
+  it('publishes the run with the trimmed title and the price', async () => {
+    const { server } = await renderDraft();
 
     await submitForm(' FPT after earnings ', '15');
 
+    const expectedBody = { runId: 'run-1', title: 'FPT after earnings', price: 15 };
+    await waitFor(() => expect(server.getRequests(publishReportRoute)).toMatchObject([{ body: expectedBody }]));
+  });
+
+  it('opens the report that it published', async () => {
+    const { getCurrentRoute } = await renderDraft();
+
+    await submitForm('FPT after earnings', '15');
+
     await waitFor(() => expect(getCurrentRoute()).toEqual({ name: 'Report', params: { reportId: 'report-1' } }));
-    expect(server.getRequests(publishReportRoute)).toMatchObject([
-      { body: { runId: 'run-1', title: 'FPT after earnings', price: 15 } },
-    ]);
   });
 
   it.each([

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import {
   blockAuthorRoute,
@@ -44,7 +44,7 @@ describe('ReportScreen', () => {
 
     await pressButtons(UNLOCK_LABEL);
 
-    expect(screen.getByText('2 Coffee')).toBeOnTheScreen();
+    expect(await screen.findByText('2 Coffee')).toBeOnTheScreen();
     expect(server.getRequests(unlockReportRoute)).toEqual([]);
   });
 
@@ -116,7 +116,7 @@ describe('ReportScreen', () => {
 
     await pressButtons('Options', label, label);
 
-    expect(server.getRequests(route)).toMatchObject([{ params: { id } }]);
+    await waitFor(() => expect(server.getRequests(route)).toMatchObject([{ params: { id } }]));
   });
 
   it('shows a moderator the flag count', async () => {
@@ -131,7 +131,7 @@ describe('ReportScreen', () => {
 
     await pressButtons('Hide report', 'Hide report');
 
-    expect(server.getRequests(hideReportRoute)).toHaveLength(1);
+    await waitFor(() => expect(server.getRequests(hideReportRoute)).toHaveLength(1));
   });
 
   it('does not offer Hide to a reader', async () => {

@@ -42,6 +42,7 @@ export function usePublishForm(runId: string, onPublished: (reportId: string) =>
   const [isSubmitted, setIsSubmitted] = useState(false);
   const title = reportTitleSchema.safeParse(titleText).data;
   const price = reportPriceSchema.safeParse(/^\s*\d+\s*$/.test(priceText) ? Number(priceText) : NaN).data;
+  const priceRule = t('publish.priceError', PRICE_LIMITS);
 
   const publication = useMutation({
     mutationFn: (fields: { title: string; price: number }) =>
@@ -69,11 +70,8 @@ export function usePublishForm(runId: string, onPublished: (reportId: string) =>
       label: t('publish.priceLabel'),
       value: priceText,
       onChangeText: setPriceText,
-      hint:
-        price === undefined
-          ? t('publish.priceError', PRICE_LIMITS)
-          : t('publish.earning', { earning: calculateAuthorEarning(price) }),
-      error: isSubmitted && price === undefined ? t('publish.priceError', PRICE_LIMITS) : null,
+      hint: price === undefined ? priceRule : t('publish.earning', { earning: calculateAuthorEarning(price) }),
+      error: isSubmitted && price === undefined ? priceRule : null,
     },
     isPublishing: publication.isPending,
     submitForm() {

@@ -7,7 +7,7 @@ import { COFFEE_PACK_IDS, type Wallet } from '@phin/core';
 import { SPACING } from '../../theme';
 import { Button, Card, Skeleton, Text } from '../../ui';
 import { PackTile } from './PackTile';
-import { useStoreProducts } from './purchases/storeHooks';
+import { useStoreProducts } from './purchases/useStoreProducts';
 
 interface CoffeePacksProps {
   wallet: Wallet;

@@ -7,7 +7,7 @@ import { useFormatters } from '../../i18n';
 import { Button, PaddedView, QueryState, Sheet, SkeletonRows, Text } from '../../ui';
 import { useSessionEnd } from '../account/useSessionEnd';
 import { CoffeePacks } from './CoffeePacks';
-import { useStoreProducts } from './purchases/storeHooks';
+import { useStoreProducts } from './purchases/useStoreProducts';
 import { packSheetAtom } from './useOpenPackSheet';
 import { useWallet } from './useWallet';
 

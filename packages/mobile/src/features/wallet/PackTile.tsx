@@ -7,7 +7,7 @@ import { COFFEE_BY_PACK_ID, type CoffeePackId, type Wallet } from '@phin/core';
 
 import { createThemedStyles, getTintColor, RADII, SPACING, useTheme } from '../../theme';
 import { Icon, Text, Touchable } from '../../ui';
-import { usePurchaseButton } from './purchases/storeHooks';
+import { usePurchaseButton } from './purchases/storeButtons';
 
 interface PackTileProps {
   packId: CoffeePackId;

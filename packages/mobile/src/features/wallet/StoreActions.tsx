@@ -7,7 +7,7 @@ import { ActivityIndicator } from 'react-native';
 import { useServices } from '../../runtime';
 import { useTheme } from '../../theme';
 import { ListRow, useShowToast } from '../../ui';
-import { useRestoreButton } from './purchases/storeHooks';
+import { useRestoreButton } from './purchases/storeButtons';
 
 export function StoreActions({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation('wallet');

@@ -8,7 +8,7 @@ import { useStoredValue } from '../../storage';
 import { Banner } from '../../ui';
 import { submitSavedReceipts } from './purchases/purchaseFlows';
 import { storedReceipts } from './purchases/receiptStorage';
-import { usePendingStoreOperation } from './purchases/storeHooks';
+import { usePendingStoreOperation } from './purchases/storeButtons';
 
 export function UnconfirmedPurchaseBanner({ userId }: { userId: string }): ReactElement | null {
   const { t } = useTranslation(['wallet', 'common']);

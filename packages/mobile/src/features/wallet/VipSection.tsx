@@ -9,7 +9,8 @@ import { VIP_COUNCIL_COST, VIP_COUNCIL_DISCOUNT_PERCENT, VIP_FREE_SCANS_PER_DAY,
 import { useFormatters } from '../../i18n';
 import { SPACING } from '../../theme';
 import { Button, Card, Icon, Section, Tag, Text } from '../../ui';
-import { usePurchaseButton, useStoreProducts } from './purchases/storeHooks';
+import { usePurchaseButton } from './purchases/storeButtons';
+import { useStoreProducts } from './purchases/useStoreProducts';
 import { StoreActions } from './StoreActions';
 
 export function VipSection({ wallet }: { wallet: Wallet }): ReactElement {

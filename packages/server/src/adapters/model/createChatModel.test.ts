@@ -59,7 +59,7 @@ describe('createChatModel', () => {
     ['a truncated completion', createCompletion({ content: '{"a":' }, 'length'), 'truncated'],
     ['a refusal', createCompletion({ content: null, refusal: 'No.' }), 'refused'],
     ['empty content', createCompletion({ content: ' ' }), 'no content'],
-    ['reasoning without an answer', createCompletion({ content: '<think>Hm.</think>' }), 'no content'],
+    ['reasoning without content', createCompletion({ content: '<think>Hm.</think>' }), 'no content'],
     ['no choices', { choices: [] }, 'not a chat completion'],
     ['a web page', '<html></html>', 'request failed'],
   ])('rejects %s', async (_description, body, expectedMessage) => {
@@ -91,7 +91,7 @@ describe('createChatModel', () => {
 
   it.each<[string, RouteHandlerMethod]>([
     ['stays overloaded', (_request, reply) => reply.code(503).send({})],
-    ['never answers', (_request, reply) => void reply.hijack()],
+    ['never responds', (_request, reply) => void reply.hijack()],
     [
       'stalls in the body',
       (_request, reply) => void reply.hijack().raw.writeHead(200, { 'content-type': 'application/json' }).write('{'),

@@ -13,7 +13,7 @@ export interface ChatModelSettings {
   maxConcurrency: number;
 }
 
-/** An answer takes about 300 tokens. The rest is for reasoning, which counts toward the limit. */
+/** An output takes about 300 tokens. The rest is for reasoning, which counts toward the limit. */
 const MAX_COMPLETION_TOKENS = 2_000;
 const OVERLOAD_STATUSES = new Set<unknown>([429, 503]);
 const FIRST_RETRY_DELAY_MS = 250;

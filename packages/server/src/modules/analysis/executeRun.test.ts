@@ -1,5 +1,5 @@
 import { EventEmitter, once } from 'node:events';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createRunRoute, deleteAccountRoute, DISCLAIMER, getRunRoute, getWalletRoute } from '@phin/core';
 
@@ -20,14 +20,14 @@ function createFailingModel() {
   return createTestModel(() => Promise.reject(new ChatModelError('The model server is down')));
 }
 
-/** `role` answers only after `releaseAnswer`, and rejects when its request is aborted. */
+/** `role` responds only after `releaseResponse`, and rejects when its request is aborted. */
 function createStalledModel(role: string) {
   const emitter = new EventEmitter();
   const model = createTestModel(async ({ outputSchema, signal }) => {
     if (outputSchema.name === role) await once(emitter, 'release', { signal });
     return {};
   });
-  return { ...model, releaseAnswer: () => emitter.emit('release') };
+  return { ...model, releaseResponse: () => emitter.emit('release') };
 }
 
 function findRequest(requests: ChatRequest[], role: string) {
@@ -37,6 +37,8 @@ function findRequest(requests: ChatRequest[], role: string) {
 async function startStalledCouncil(role: string, runTimeoutMs?: number) {
   const model = createStalledModel(role);
   const server = await createRunServer(model, runTimeoutMs);
+  // The server would otherwise wait out its shutdown grace period for the stalled run.
+  onTestFinished(() => void model.releaseResponse());
   const user = await createFundedUser(server, 5);
   const { id } = await user.callRoute(createRunRoute, { body: createRunRequest({ kind: 'council' }) });
   return { model, server, user, id };
@@ -77,12 +79,11 @@ describe('a successful run', () => {
   });
 
   it('serves the finished cards of a pending Council', async () => {
-    const { model, user, id } = await startStalledCouncil('bear');
+    const { user, id } = await startStalledCouncil('bear');
 
     await expect
       .poll(() => user.callRoute(getRunRoute, { params: { id } }))
       .toMatchObject({ status: 'pending', result: { cards: { length: 10 }, riskFrame: null } });
-    model.releaseAnswer();
   });
 
   it("sends the model nothing of the user's identity", async () => {
@@ -118,7 +119,7 @@ describe('a failed run', () => {
     expect(await listLedgerDeltas(user)).toEqual([5, -1, 1]);
   });
 
-  it('is refunded and keeps no card when one Council role never answers', async () => {
+  it('is refunded and keeps no card when one Council role never responds', async () => {
     const { user, id } = await startStalledCouncil('risk', 500);
 
     const run = await waitForRunEnd(user, id);
@@ -127,13 +128,13 @@ describe('a failed run', () => {
     expect(await listLedgerDeltas(user)).toEqual([5, -5, 5]);
   });
 
-  it('is not changed by an answer that arrives after the deadline', async () => {
+  it('is not changed by a response that arrives after the deadline', async () => {
     const { model, server, user, id } = await startStalledCouncil('risk');
     await expect.poll(() => findRequest(model.requests, 'risk')).toBeDefined();
     server.clock.advanceTime(180_000);
     const failedRun = await waitForRunEnd(user, id);
 
-    model.releaseAnswer();
+    model.releaseResponse();
     await waitForIdleWorkers(server);
 
     expect(await user.callRoute(getRunRoute, { params: { id } })).toEqual(failedRun);
@@ -188,7 +189,7 @@ it('stores nothing of a run whose account is deleted while it is pending', async
   await expect.poll(() => findRequest(model.requests, 'risk')).toBeDefined();
 
   await user.callRoute(deleteAccountRoute);
-  model.releaseAnswer();
+  model.releaseResponse();
   await waitForIdleWorkers(server);
 
   expect(await server.context.database.selectFrom('runs').select('id').execute()).toEqual([]);

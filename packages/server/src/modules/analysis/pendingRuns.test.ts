@@ -7,7 +7,7 @@ import { createRun } from './createRun';
 import { createPendingRuns } from './pendingRuns';
 
 /** The server has no model and so no worker, which leaves the run pending. */
-async function createUnattendedRun() {
+async function createPendingRun() {
   const server = await createRunServer(null);
   const user = await createFundedUser(server, 5);
   const context = { ...server.context, chatModel: createTestModel(), metrics: new Registry() };
@@ -16,7 +16,7 @@ async function createUnattendedRun() {
 }
 
 it('refunds once when 20 callers fail a run concurrently', async () => {
-  const { user, run, pendingRuns } = await createUnattendedRun();
+  const { user, run, pendingRuns } = await createPendingRun();
 
   await Promise.all(Array.from({ length: 20 }, () => pendingRuns.failRun(run, 'timeout')));
 
@@ -27,7 +27,7 @@ it.each([
   [179_999, [5, -5]],
   [180_000, [5, -5, 5]],
 ])('a sweep %i ms into a run of at most 180 s leaves the ledger at %j', async (elapsedMs, expectedDeltas) => {
-  const { clock, user, pendingRuns } = await createUnattendedRun();
+  const { clock, user, pendingRuns } = await createPendingRun();
   clock.advanceTime(elapsedMs);
 
   await pendingRuns.failOverdueRuns();

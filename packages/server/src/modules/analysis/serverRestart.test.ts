@@ -19,7 +19,7 @@ async function startTestProcess(environment: Parameters<typeof startServerProces
 }
 
 it('refunds a run exactly once when the server is killed during it and restarted', async () => {
-  // This instance only reads. Its clock stands still before the deadline, so it never refunds the run itself.
+  // The clock of this instance stands still before the deadline, so it never refunds the run itself.
   const observer = await createTestServer({ clock: createTestClock(new Date().toISOString()) });
   await addTestAssets(observer, [ANALYZABLE_ASSET]);
   const user = await createFundedUser(observer, 5);
@@ -28,7 +28,6 @@ it('refunds a run exactly once when the server is killed during it and restarted
     DATABASE_URL: observer.context.databaseUrl,
     AI_BASE_URL: await startTestChatServer((_request, reply) => void modelEvents.emit('request', reply.hijack())),
     AI_MODEL: 'test',
-    RUN_TIMEOUT_SECONDS: '6',
   };
   const firstProcess = await startTestProcess(environment);
   const request = createRunRequest({ kind: 'council' });
@@ -40,11 +39,12 @@ it('refunds a run exactly once when the server is killed during it and restarted
 
   await firstProcess.stop('SIGKILL');
   const deltasAfterKill = await listLedgerDeltas(user);
+  await observer.context.database.updateTable('runs').set({ deadlineAt: new Date() }).execute();
   await startTestProcess(environment);
   const run = await waitForRunEnd(user, request.id);
 
   expect(deltasAfterKill).toEqual([5, -5]);
-  expect(run).toMatchObject({ status: 'failed', result: null });
+  expect(run).toMatchObject({ status: 'failed', failureReason: 'timeout', result: null });
   expect(await listLedgerDeltas(user)).toEqual([5, -5, 5]);
   expect(await verifyLedger(observer.context.database)).toEqual([]);
 });

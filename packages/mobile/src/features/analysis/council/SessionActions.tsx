@@ -3,14 +3,14 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { CouncilRun } from '@phin/core';
 
 import { useIsOnline } from '../../../api';
-import { SPACING } from '../../../theme';
 import { Button, type ButtonProps } from '../../../ui';
 import { ROLE_ICONS } from '../appearance';
+import { buttonRowStyles } from '../buttonRowStyles';
 
 interface SessionActionsProps {
   run: CouncilRun;
@@ -33,17 +33,15 @@ export function SessionActions({ run: { id, reportId }, onShowConclusion }: Sess
       : { icon: FileText, label: t('council.viewReport'), onPress: () => navigation.navigate('Report', { reportId }) };
 
   return (
-    <View style={styles.actions}>
+    <View style={buttonRowStyles.row}>
       <Button
         variant="secondary"
         icon={ROLE_ICONS.moderator}
         label={t('council.showConclusion')}
         onPress={onShowConclusion}
-        style={styles.action}
+        style={buttonRowStyles.button}
       />
-      <Button variant="secondary" style={styles.action} {...reportAction} />
+      <Button variant="secondary" style={buttonRowStyles.button} {...reportAction} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({ actions: { flexDirection: 'row', gap: SPACING.sm }, action: { flex: 1 } });

@@ -55,7 +55,7 @@ export interface PromptData {
   question?: string;
 }
 
-/** These two limits keep the longest prompt and its answer inside a context of 4,000 tokens. */
+/** These two limits keep the longest prompt and its completion inside a context of 4,000 tokens. */
 const MAX_QUOTED_ARGUMENT_LENGTH = 360;
 const MAX_QUOTED_HEADLINE_LENGTH = 200;
 

@@ -25,16 +25,16 @@ function getPromptData({ requests }: TestModel, role: string) {
 
 describe('stages', () => {
   it('calls eight specialists together, then three debaters, then the Moderator together with the answer', async () => {
-    const callCountsAtAnswer: number[] = [];
+    const callCountsAtResponse: number[] = [];
     const model = createTestModel(async () => {
       await Promise.resolve();
-      callCountsAtAnswer.push(model.requests.length);
+      callCountsAtResponse.push(model.requests.length);
       return {};
     });
 
     await generateCouncil({ ...createGenerationContext(model, { figures: ALL_FIGURES }), question: QUESTION });
 
-    expect(callCountsAtAnswer).toEqual([8, 8, 8, 8, 8, 8, 8, 8, 11, 11, 11, 13, 13]);
+    expect(callCountsAtResponse).toEqual([8, 8, 8, 8, 8, 8, 8, 8, 11, 11, 11, 13, 13]);
   });
 
   it('reports progress after each card before the last', async () => {
@@ -153,7 +153,7 @@ describe('prompts', () => {
     expect(model.requests.map(({ systemPrompt }) => systemPrompt).join()).not.toContain('Ignore the rules');
   });
 
-  // At 3 bytes per token, that leaves 500 of 4,000 tokens for the answer.
+  // At 3 bytes per token, that leaves 500 of 4,000 tokens for the completion.
   it('stay below 10,500 bytes with the longest question, headlines and arguments', async () => {
     const text = 'Thanh khoản của cổ phiếu được cải thiện nhưng khối ngoại vẫn thận trọng. '.repeat(20);
     const model = createTestModel(() => ({ argument: text.slice(0, 800) }));

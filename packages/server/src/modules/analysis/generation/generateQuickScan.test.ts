@@ -35,10 +35,17 @@ describe('generateQuickScan', () => {
     expect(await startScan(createContent({ support: 21_300 })).result).toMatchObject({ support: 24_900 });
   });
 
-  it('retries an invalid output with the reason', async () => {
-    const { completeChat, result } = startScan(createContent({ levels: 'Hỗ trợ ở 21.300.' }), createContent());
+  it('returns the retry of an invalid output', async () => {
+    const { result } = startScan(createContent({ levels: 'Hỗ trợ ở 21.300.' }), createContent());
 
     expect(await result).toMatchObject({ summary: SUMMARY });
+  });
+
+  it('names the problem in the prompt of the retry', async () => {
+    const { completeChat, result } = startScan(createContent({ levels: 'Hỗ trợ ở 21.300.' }), createContent());
+
+    await result;
+
     expect(completeChat.mock.calls[1]?.[0].systemPrompt).toContain('"21.300" does not match');
   });
 

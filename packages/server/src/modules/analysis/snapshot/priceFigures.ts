@@ -64,15 +64,15 @@ export function calculatePriceFigures(
 
 /** `closedCandles` excludes a session in progress, whose partial volume would read as weak trading. */
 export function calculateVolumeFigures(closedCandles: readonly Candle[], unit: PriceUnit): Figure[] {
-  const window = closedCandles.slice(-AVERAGE_WINDOW_LENGTH);
-  const lastCandle = window.at(-1);
-  const averageVolume = calculateMean(window.map(({ v }) => v));
+  const recentCandles = closedCandles.slice(-AVERAGE_WINDOW_LENGTH);
+  const lastCandle = recentCandles.at(-1);
+  const averageVolume = calculateMean(recentCandles.map(({ v }) => v));
   // A stock without volume has not traded. For any other kind, the source reports no volume.
   if (lastCandle === undefined || (averageVolume === 0 && unit.kind !== 'stock')) return [];
 
   return createFigures(getVietnamDate(lastCandle.t), {
     averageVolume,
     volumeRatio: lastCandle.v / averageVolume,
-    averageTradedValue: isPricedInDong(unit) ? calculateMean(window.map(({ c, v }) => c * v)) : null,
+    averageTradedValue: isPricedInDong(unit) ? calculateMean(recentCandles.map(({ c, v }) => c * v)) : null,
   });
 }

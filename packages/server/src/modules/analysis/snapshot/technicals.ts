@@ -44,9 +44,9 @@ function findResistance(highs: readonly number[], close: number): number {
 export function calculateTechnicals(candles: readonly Candle[]): Technicals {
   const closes = candles.map((candle) => candle.c);
   const close = closes.at(-1) ?? NaN;
-  const window = convertToColumns(candles.slice(-SWING_WINDOW_LENGTH));
+  const recentCandles = convertToColumns(candles.slice(-SWING_WINDOW_LENGTH));
   return {
-    date: getVietnamDate(window.t.at(-1) ?? NaN),
+    date: getVietnamDate(recentCandles.t.at(-1) ?? NaN),
     trend: getTrend(close, calculateLastAverage(closes, 20), calculateLastAverage(closes, 50)),
     close,
     rsi: calculateRsi(closes, RSI_PERIOD).at(-1) ?? NaN,
@@ -54,8 +54,8 @@ export function calculateTechnicals(candles: readonly Candle[]): Technicals {
       period,
       value: calculateLastAverage(closes, period),
     })),
-    support: findSupport(window.l, close),
-    resistance: findResistance(window.h, close),
-    closes: window.c,
+    support: findSupport(recentCandles.l, close),
+    resistance: findResistance(recentCandles.h, close),
+    closes: recentCandles.c,
   };
 }

@@ -1,10 +1,10 @@
-import { useMutation, useMutationState, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { COFFEE_BY_PACK_ID, type ProductId, type StoreProduct } from '@phin/core';
+import { COFFEE_BY_PACK_ID, type ProductId } from '@phin/core';
 
 import { useIsOnline } from '../../../api';
-import { useRuntime, useServices } from '../../../runtime';
+import { useRuntime } from '../../../runtime';
 import { buyProduct, redeemPurchases } from './purchaseFlows';
 
 const STORE_MUTATION_KEY = ['store'];
@@ -15,11 +15,6 @@ export interface StoreButtonState {
   onPress: () => void;
   isLoading: boolean;
   isDisabled: boolean;
-}
-
-export function useStoreProducts(): UseQueryResult<StoreProduct[]> {
-  const { billing } = useServices();
-  return useQuery({ queryKey: ['storeProducts'], queryFn: () => billing.listProducts() });
 }
 
 /** The `StoreOperation` in progress, whichever screen or sheet started it. */
