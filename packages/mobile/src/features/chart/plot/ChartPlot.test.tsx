@@ -23,7 +23,7 @@ function createAlert(symbol: string, price: number, active: boolean): PriceAlert
 function stubHorizontalLine(price: number) {
   const line = { id: 'line-1', type: 'hline', color: '#2f7bf5', updatedAt: TEST_TIME, userId: TEST_USER.id } as const;
   return stubRoute(listDrawingsRoute, ({ params }) => ({
-    drawings: [{ ...line, symbol: params.symbol, points: [{ t: TEST_TIME, price }] }],
+    drawings: [{ ...line, symbol: params.symbol, points: [{ t: TEST_TIME, price }], adjustmentFactor: 1 }],
   }));
 }
 
@@ -63,14 +63,14 @@ describe('ChartPlot', () => {
     expect(getPlotProps().drawings).toBeUndefined();
   });
 
-  it('reloads the drawings after a split rewrote the candles', async () => {
+  it('rescales a synced drawing after a split rewrote the candles', async () => {
     const { server, runtime } = await renderLoadedChart('FPT', {
       user: TEST_USER,
       stubs: [stubHorizontalLine(100_000)],
     });
     await waitForLinePrice(100_000);
-    const rewrittenPage = createCandlePage({ '2026-03-02': 50_500 }, { historyVersion: 2 });
-    server.addStubs(stubHorizontalLine(50_000), stubRoute(getCandlesRoute, rewrittenPage));
+    const rewrittenPage = createCandlePage({ '2026-03-02': 50_500 }, { historyVersion: 2, adjustmentFactor: 0.5 });
+    server.addStubs(stubRoute(getCandlesRoute, rewrittenPage));
 
     await act(() => runtime.queryClient.refetchQueries({ queryKey: ['candles'] }));
 
