@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { convertToColumns } from '@phin/core';
 import { createDailyCandles } from '@phin/server/testing/marketFixtures';
 
@@ -11,6 +13,20 @@ const TIME_SCALE_HEIGHT = 26;
 
 /** As many candles as the chart opens on: 30 unchanged, where RSI is 50, then 30 rising, where it is 100. */
 const CLOSES = Array.from({ length: 60 }, (_, index) => 50_000 + 100 * Math.max(0, index - 29));
+
+/** Returns the height of the RSI line's lowest point above the pane's bottom, divided by that of its last point. */
+async function measureRsiHeightRatio(page: Page) {
+  const paneBottom = (await getPlot(page).boundingBox())!.height - TIME_SCALE_HEIGHT;
+  const heights = (await findPlotPixels(page, RSI_COLOR)).map(({ y }) => paneBottom - y);
+  return Math.min(...heights) / (heights.at(-1) ?? NaN);
+}
+
+/** Counts from 1. The MA line ends at the centre of the last candle. */
+async function findFirstMaCandleNumber(page: Page) {
+  const line = await findPlotPixels(page, MA_COLOR);
+  const slotWidth = (line.at(-1)?.x ?? NaN) / (CLOSES.length - 0.5);
+  return Math.ceil((line[0]?.x ?? NaN) / slotWidth);
+}
 
 test.use({ deviceScaleFactor: 2 });
 
@@ -31,20 +47,10 @@ test.describe('4. Chart of FPT on 1D with RSI 14 and MA 20', () => {
   });
 
   test('bounds the RSI pane at 0 and 100, so that 50 lies at half its height', async ({ page }) => {
-    const line = await findPlotPixels(page, RSI_COLOR);
-    const paneBottom = (await getPlot(page).boundingBox())!.height - TIME_SCALE_HEIGHT;
-
-    const heightAt50 = paneBottom - Math.max(...line.map(({ y }) => y));
-    const heightAt100 = paneBottom - line.at(-1)!.y;
-
-    expect(heightAt50 / heightAt100).toBeCloseTo(0.5, 1);
+    await expect.poll(() => measureRsiHeightRatio(page)).toBeCloseTo(0.5, 1);
   });
 
   test('draws the MA line from the 20th candle', async ({ page }) => {
-    const line = await findPlotPixels(page, MA_COLOR);
-    // The line ends at the centre of the last candle.
-    const slotWidth = line.at(-1)!.x / (CLOSES.length - 0.5);
-
-    expect(Math.ceil(line[0]!.x / slotWidth)).toBe(20);
+    await expect.poll(() => findFirstMaCandleNumber(page)).toBe(20);
   });
 });
