@@ -1,15 +1,12 @@
-import { grantCoffee } from '@phin/server/modules/wallet/grantCoffee';
-
+import { signInWithBalance } from '../support/analysis';
 import { getBalanceButton, listLedgerDeltas, openCommunity, openReport } from '../support/coffee';
 import { expect, test } from '../support/fixtures';
-import { signIn, type SignInFixtures } from '../support/signIn';
+import type { SignInFixtures } from '../support/signIn';
 
 /** Gives a new account 12 Coffee and opens the confirmation for a report priced 10. */
 async function prepareUnlock(fixtures: SignInFixtures) {
-  const { page, backend, t } = fixtures;
-  const user = await signIn(fixtures);
-  await grantCoffee(backend.context.database, { email: user.email, amount: 12, time: backend.clock.getTime() });
-  await page.reload();
+  const { page, t } = fixtures;
+  const user = await signInWithBalance(fixtures, 12);
   await expect(getBalanceButton(fixtures)).toHaveText('12');
   await openCommunity(fixtures);
   await openReport(fixtures, 'FPT');

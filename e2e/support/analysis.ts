@@ -1,17 +1,24 @@
 import type { Locator } from '@playwright/test';
 
-import type { RunKind, User } from '@phin/core';
+import type { Locale, RunKind, User } from '@phin/core';
+import { upsertUser } from '@phin/server/modules/accounts/users';
 import { grantCoffee } from '@phin/server/modules/wallet/grantCoffee';
 
-import { signIn, type SignInFixtures } from './signIn';
+import { NEW_USER_EMAIL, signIn, type SignInFixtures } from './signIn';
 
-/** Signs in to a new account with `balance` Coffee. It starts on a tab and ends on the first one. */
-export async function signInWithBalance(fixtures: SignInFixtures, balance: number): Promise<User> {
-  const { page, backend } = fixtures;
-  const user = await signIn(fixtures);
-  await grantCoffee(backend.context.database, { email: user.email, amount: balance, time: backend.clock.getTime() });
-  await page.reload();
+/** Creates the account of `NEW_USER_EMAIL` with `balance` Coffee, in the language of `page`. */
+export async function createUserWithBalance({ page, backend }: SignInFixtures, balance: number): Promise<User> {
+  const { database } = backend.context;
+  const time = backend.clock.getTime();
+  const user = await upsertUser(database, NEW_USER_EMAIL, await page.evaluate<Locale>('navigator.language'), time);
+  await grantCoffee(database, { email: user.email, amount: balance, time });
   return user;
+}
+
+/** It starts on a tab and returns to it. */
+export async function signInWithBalance(fixtures: SignInFixtures, balance: number): Promise<User> {
+  await createUserWithBalance(fixtures, balance);
+  return signIn(fixtures);
 }
 
 export function getRunButton({ page, t }: SignInFixtures, kind: RunKind): Locator {
