@@ -20,7 +20,7 @@ export function UserWatchlists(): ReactElement {
     <QueryState query={query}>
       {() => (
         <>
-          <WatchlistTabs watchlists={watchlists} selectedId={watchlist?.id} onSelect={setSelectedId} />
+          <WatchlistTabs watchlists={watchlists} selectedWatchlist={watchlist} onSelect={setSelectedId} />
           {watchlist ? (
             <WatchlistContent key={watchlist.id} watchlist={watchlist} onRefresh={refetch} />
           ) : (

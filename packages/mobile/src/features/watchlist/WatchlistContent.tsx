@@ -14,7 +14,6 @@ import { EmptyWatchlist } from './EmptyWatchlist';
 import { SymbolEditor } from './SymbolEditor';
 import { SymbolList } from './SymbolList';
 import { insertSymbol } from './watchlistActions';
-import { WatchlistMenu } from './WatchlistMenu';
 import { WatchlistSummary } from './WatchlistSummary';
 
 interface WatchlistContentProps {
@@ -53,7 +52,7 @@ export function WatchlistContent({ watchlist, onRefresh }: WatchlistContentProps
         {isEditing ? (
           <Button variant="text" size="small" label={t('common:done')} onPress={() => setIsEditing(false)} />
         ) : (
-          <>
+          <View style={styles.buttons}>
             <Button variant="text" size="small" icon={Plus} label={t('addSymbol')} onPress={() => setIsAdding(true)} />
             {!isEmpty && (
               <Button
@@ -64,8 +63,7 @@ export function WatchlistContent({ watchlist, onRefresh }: WatchlistContentProps
                 onPress={() => setIsEditing(true)}
               />
             )}
-            <WatchlistMenu watchlist={watchlist} />
-          </>
+          </View>
         )}
       </View>
       <Divider />
@@ -89,5 +87,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
   },
-  summary: { flexGrow: 1 },
+  summary: { flexGrow: 1, paddingVertical: SPACING.xs },
+  buttons: { flexDirection: 'row' },
 });

@@ -1,3 +1,4 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,20 +10,23 @@ import { useRuntime } from '../../runtime';
 import { SPACING } from '../../theme';
 import { Chip, IconButton, Sheet } from '../../ui';
 import { checkWatchlistCapacity, createWatchlist } from './watchlistActions';
+import { WatchlistMenu } from './WatchlistMenu';
 import { WatchlistNameForm } from './WatchlistNameForm';
 
 interface WatchlistTabsProps {
   watchlists: readonly Watchlist[];
-  selectedId: string | undefined;
+  /** Undefined while the user has no list. */
+  selectedWatchlist: Watchlist | undefined;
   onSelect: (id: string) => void;
 }
 
-/** One chip per list, and the button that creates another. */
-export function WatchlistTabs({ watchlists, selectedId, onSelect }: WatchlistTabsProps): ReactElement {
+/** One chip per list, the button that creates another, and the menu of the selected one. */
+export function WatchlistTabs({ watchlists, selectedWatchlist, onSelect }: WatchlistTabsProps): ReactElement {
   const { t } = useTranslation('watchlist');
   const runtime = useRuntime();
   const scrollViewRef = useRef<ScrollView>(null);
   const [isNaming, setIsNaming] = useState(false);
+  const selectedId = selectedWatchlist?.id;
   const openNameSheet = (): void => setIsNaming(checkWatchlistCapacity(runtime));
 
   function createList(name: string): void {
@@ -48,9 +52,14 @@ export function WatchlistTabs({ watchlists, selectedId, onSelect }: WatchlistTab
             <Chip label={name} isSelected={id === selectedId} onPress={() => onSelect(id)} />
           </View>
         ))}
-        {watchlists.length === 0 && <Chip icon={Plus} label={t('newList')} onPress={openNameSheet} />}
+        {!selectedWatchlist && <Chip icon={Plus} label={t('newList')} onPress={openNameSheet} />}
       </ScrollView>
-      {watchlists.length > 0 && <IconButton icon={Plus} label={t('newList')} onPress={openNameSheet} />}
+      {selectedWatchlist && (
+        <>
+          <IconButton icon={ListPlus} label={t('newList')} onPress={openNameSheet} />
+          <WatchlistMenu key={selectedId} watchlist={selectedWatchlist} />
+        </>
+      )}
       <Sheet isOpen={isNaming} onClose={() => setIsNaming(false)} title={t('newList')}>
         <WatchlistNameForm submitLabel={t('create')} onSubmit={createList} />
       </Sheet>

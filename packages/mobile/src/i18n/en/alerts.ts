@@ -42,7 +42,7 @@ export const alerts: Translation<typeof source> = {
     allow: 'Allow',
     openSettings: 'Open settings',
     email: 'Alerts by email',
-    emailDetail: 'Reach you even when Phin is closed',
+    emailDetail: 'Sent even when Phin is closed',
     denied: 'Notifications are off. Alerts are still saved, but your phone will stay silent.',
   },
 };
