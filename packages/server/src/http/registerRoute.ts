@@ -22,12 +22,10 @@ export type RouteInput<Route extends ApiRoute> = ParsedRouteRequest<Route> & {
   reply: FastifyReply;
 };
 
-type RouteBody<Route extends ApiRoute> = Route extends { response: object }
-  ? RouteResponse<Route> | Promise<RouteResponse<Route>>
-  : Promise<void>;
-
 /** A Buffer is sent as it is, for a response that is already serialized. */
-type RouteResult<Route extends ApiRoute> = RouteBody<Route> | Buffer | Promise<Buffer>;
+type RouteResult<Route extends ApiRoute> =
+  | Promise<Buffer>
+  | (Route extends { response: object } ? RouteResponse<Route> | Promise<RouteResponse<Route>> : Promise<void>);
 
 function buildRouteSchema(route: ApiRoute, successStatus: number): FastifySchema {
   return {
@@ -76,8 +74,9 @@ export function registerRoute<Route extends ApiRoute>(
       const { params, query, body, user } = request;
       reply.code(successStatus);
       // Fastify has validated each part against the schemas of `route`.
-      const result = handler({ params, query, body, user, request, reply } as RouteInput<Route>);
-      return result instanceof Promise ? workTracker.trackWork<unknown>(result) : result;
+      return workTracker.trackWork<unknown>(
+        handler({ params, query, body, user, request, reply } as RouteInput<Route>),
+      );
     },
   });
 }

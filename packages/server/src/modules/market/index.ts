@@ -23,10 +23,12 @@ export function registerMarketModule(app: FastifyInstance, context: ServerContex
     return createSnapshot({ quotes: [...new Set(symbols)].flatMap((symbol) => market.findQuote(symbol) ?? []) });
   });
 
-  registerSnapshotRoute(app, getCandlesRoute, ({ query: { symbol, tf, limit, endTime }, request, reply }) => {
+  registerSnapshotRoute(app, getCandlesRoute, async ({ query: { symbol, tf, limit, endTime }, request, reply }) => {
     const candleQuery = { timeframe: tf, limit, endTime };
     const cachedSnapshot = candleCache.findSnapshot(symbol, candleQuery);
-    return cachedSnapshot ?? limitCandleReads(request, reply).then(() => candleCache.loadSnapshot(symbol, candleQuery));
+    if (cachedSnapshot) return cachedSnapshot;
+    await limitCandleReads(request, reply);
+    return candleCache.loadSnapshot(symbol, candleQuery);
   });
 
   registerRoute(app, listHolidaysRoute, () => ({ holidays: [...market.getHolidays()] }));

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 
 import type { ApiRoute } from '@phin/core';
@@ -24,14 +25,15 @@ function prepareReply(reply: FastifyReply, { body, gzipBody, etag }: Snapshot): 
 export function registerSnapshotRoute<Route extends ApiRoute>(
   app: FastifyInstance,
   route: Route,
-  getSnapshot: (input: RouteInput<Route>) => Snapshot | Promise<Snapshot>,
+  getSnapshot: (input: RouteInput<Route>) => Promise<Snapshot>,
 ): void {
   const logger = app.log.child({ route: route.path }, { level: 'error' });
 
-  function sendSnapshot(input: RouteInput<Route>): Buffer | Promise<Buffer> {
-    const result = getSnapshot(input);
-    if (result instanceof Promise) return result.then((snapshot) => prepareReply(input.reply, snapshot));
-    return prepareReply(input.reply, result);
+  async function sendSnapshot(input: RouteInput<Route>): Promise<Buffer> {
+    const snapshot = await getSnapshot(input);
+    // Under load, parsing all pending requests and then writing all responses takes less CPU than alternating them.
+    await setImmediate();
+    return prepareReply(input.reply, snapshot);
   }
 
   registerRoute(app, route, sendSnapshot, {
