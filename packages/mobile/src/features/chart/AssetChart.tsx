@@ -28,7 +28,7 @@ export function AssetChart({ asset }: { asset: Asset }): ReactElement {
   const candles = useCandleHistory({ symbol, timeframe: settings.timeframe }, getWarmUpCount(indicators));
   const comparisons = useComparisons(settings.compare, candles.history);
   const layers = useChartLayers(asset, settings);
-  const editor = useDrawingEditor(symbol);
+  const editor = useDrawingEditor(symbol, candles.history?.adjustmentFactor ?? 1);
   const [openSheetName, setOpenSheetName] = useState<ChartSheetName | null>(null);
   const closeSheet = (): void => setOpenSheetName(null);
 

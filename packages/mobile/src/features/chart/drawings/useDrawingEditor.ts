@@ -5,7 +5,6 @@ import type { Drawing, DrawingPoint, DrawingType } from '@phin/core';
 
 import { useRuntime } from '../../../runtime';
 import { DRAWING_COLORS } from './drawingColors';
-import { usePlottedAdjustmentFactor } from './useRescaledDrawings';
 import { useUndoableDrawings, type UndoableDrawings } from './useUndoableDrawings';
 
 export interface DrawingEditor extends Omit<UndoableDrawings, 'applyEdit'> {
@@ -27,9 +26,9 @@ export interface DrawingEditor extends Omit<UndoableDrawings, 'applyEdit'> {
   deleteDrawings: (drawings: readonly Drawing[]) => void;
 }
 
-export function useDrawingEditor(symbol: string): DrawingEditor {
+/** `adjustmentFactor` is that of the plotted candles, which can be cached ones from before a split. */
+export function useDrawingEditor(symbol: string, adjustmentFactor: number): DrawingEditor {
   const { clock, services } = useRuntime();
-  const adjustmentFactor = usePlottedAdjustmentFactor(symbol);
   const { applyEdit, ...undoable } = useUndoableDrawings(symbol, adjustmentFactor);
   const [isRailOpen, setIsRailOpen] = useState(false);
   const [activeTool, setActiveTool] = useState<DrawingType | null>(null);

@@ -6,7 +6,6 @@ import type { Asset } from '@phin/core';
 import { useAsset } from '../../market';
 import type { CandleHistory } from '../candles/candleQueries';
 import type { DrawingEditor } from '../drawings/useDrawingEditor';
-import { useRescaledDrawings } from '../drawings/useRescaledDrawings';
 import { MarkerSheet } from '../layers/MarkerSheet';
 import type { ChartLayerData } from '../layers/useChartLayers';
 import { LiveChart } from './LiveChart';
@@ -26,7 +25,6 @@ interface ChartPlotProps extends Pick<CandleChartProps, ForwardedProps> {
 export function ChartPlot({ asset, history, layers, editor, ...chartProps }: ChartPlotProps): ReactElement {
   const plottedAsset = useAsset(history.symbol) ?? asset;
   const alertProps = useChartAlerts(asset.symbol);
-  useRescaledDrawings(history);
   const [openMarkerIds, setOpenMarkerIds] = useState<string[]>([]);
   const openMarkers = openMarkerIds.flatMap((id) => layers.markers.find((marker) => marker.id === id) ?? []);
 
