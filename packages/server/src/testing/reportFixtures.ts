@@ -9,7 +9,6 @@ import type { TestUser } from './testUser';
 
 /** Occurs in the body of a test report, and not in its preview. */
 export const LOCKED_SENTENCE = 'Margins leave room for more growth.';
-export const PRIVATE_QUESTION = 'Should I hold my 5,000 shares until Tết?';
 
 export function createTestRoleCard(card: Partial<RoleCard> & Pick<RoleCard, 'role' | 'argument'>): RoleCard {
   return { stance: 'neutral', respondsTo: null, figures: [], headlines: [], ...card };
@@ -22,7 +21,7 @@ export const TEST_COUNCIL_RESULT = {
     createTestRoleCard({ role: 'technical', argument: 'The price holds above MA20.' }),
     createTestRoleCard({ role: 'fundamental', argument: 'Earnings are steady.' }),
     createTestRoleCard({ role: 'bull', argument: LOCKED_SENTENCE }),
-    createTestRoleCard({ role: 'moderator', argument: `You asked: ${PRIVATE_QUESTION} The roles disagree.` }),
+    createTestRoleCard({ role: 'moderator', argument: 'The roles disagree.' }),
   ],
   riskFrame: { level: 'medium', keyRisks: ['Foreign selling'] },
   disclaimer: DISCLAIMER.en,
@@ -43,7 +42,7 @@ export async function insertTestCouncil(
       userId: user.id,
       symbol: 'FPT',
       kind: 'council',
-      question: PRIVATE_QUESTION,
+      question: 'Should I hold my 5,000 shares until Tết?',
       locale: 'en',
       status: 'done',
       cost: 0,
