@@ -61,6 +61,15 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       PRIMARY KEY (symbol, timeframe)
     );
 
+    CREATE TABLE adjusted_ranges (
+      symbol text COLLATE "C" NOT NULL REFERENCES assets,
+      timeframe text COLLATE "C" NOT NULL,
+      start_time bigint NOT NULL,
+      end_time bigint NOT NULL,
+      ratio double precision NOT NULL
+    );
+    CREATE INDEX adjusted_ranges_symbol_index ON adjusted_ranges (symbol);
+
     -- Unlogged: both tables are rewritten every few seconds, which also restores them after a crash.
     CREATE UNLOGGED TABLE feed_states (
       feed_name text PRIMARY KEY,

@@ -3,7 +3,7 @@ import { calculateMedian, type AssetKind, type Candle } from '@phin/core';
 const PRICE_FIELDS = ['o', 'h', 'l', 'c'] as const;
 
 /** Adjusted prices are rounded: in proportion, and for a stock also to as much as 10 đồng. */
-const RATIO_TOLERANCE = 0.005;
+export const RATIO_TOLERANCE = 0.005;
 const STOCK_ROUNDING = 10;
 
 /** Fewer changed candles than this are a correction, not an adjustment, unless they are the whole overlap. */

@@ -3,7 +3,7 @@ import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { Candle } from '@phin/core';
 
 import type { Database } from '../../database/connection';
-import type { PriceAdjustment } from './historyComparison';
+import { RATIO_TOLERANCE, type PriceAdjustment } from './historyComparison';
 import type { Series } from './storedCandles';
 
 /** Returns 1 for an unknown symbol. */
@@ -14,6 +14,18 @@ export async function readAdjustmentFactor(database: Database, symbol: string): 
     .where('symbol', '=', symbol)
     .executeTakeFirst();
   return row?.adjustmentFactor ?? 1;
+}
+
+/** Keeps a later adjustment by the same `ratio` from moving the candles of `range` a second time. */
+export async function recordAdjustedRange(
+  transaction: Database,
+  { asset, timeframe }: Series,
+  range: { startTime: number; endTime: number; ratio: number },
+): Promise<void> {
+  await transaction
+    .insertInto('adjustedRanges')
+    .values({ symbol: asset.symbol, timeframe, ...range })
+    .execute();
 }
 
 async function rescaleCandles(
@@ -27,12 +39,18 @@ async function rescaleCandles(
     return asset.kind === 'stock' ? sql`greatest(round(${price}), 1)` : price;
   }
 
+  const isNotAdjusted = sql<SqlBool>`NOT EXISTS (
+    SELECT FROM adjusted_ranges
+    WHERE symbol = ${asset.symbol} AND timeframe = ${timeframe} AND t >= start_time AND t < end_time
+      AND abs(ratio / ${ratio} - 1) <= ${RATIO_TOLERANCE}
+  )`;
   await transaction
     .updateTable('candles')
     .set({ o: scalePrice('o'), h: scalePrice('h'), l: scalePrice('l'), c: scalePrice('c') })
     .where('symbol', '=', asset.symbol)
     .where('timeframe', '=', timeframe)
     .where('t', '<', endTime)
+    .where(isNotAdjusted)
     .where(filter)
     .execute();
 }
@@ -53,6 +71,7 @@ export async function applyPriceAdjustment(
   if (timeframe !== '1D') return;
 
   await rescaleCandles(transaction, { asset, timeframe: '1m' }, adjustment);
+  await transaction.deleteFrom('adjustedRanges').where('symbol', '=', asset.symbol).execute();
   await transaction
     .updateTable('assets')
     .set((builder) => ({ adjustmentFactor: builder('adjustmentFactor', '*', adjustment.ratio) }))

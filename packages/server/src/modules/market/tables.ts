@@ -35,6 +35,8 @@ export interface MarketTables {
   holidays: { date: string };
   /** A series holds every candle that its feed had from `startTime` on, as of `fetchTime`. */
   fetchedRanges: { symbol: string; timeframe: StoredTimeframe; startTime: number; fetchTime: number };
+  /** The candles from `startTime` until `endTime` moved by `ratio` before the asset's other history did. */
+  adjustedRanges: { symbol: string; timeframe: StoredTimeframe; startTime: number; endTime: number; ratio: number };
   /** The leader's latest poll of each feed. `changeTime` is when any of its prices last changed. */
   feedStates: { feedName: string; changeTime: number; quotes: JSONColumnType<SourceQuote[]> };
   /** The symbols that a client of any instance has on screen. */

@@ -28,9 +28,17 @@ async function connectWithHistory() {
   return connection;
 }
 
-async function importDailyCandles(connection: ImportConnection, candles: readonly Candle[]) {
-  const rows = candles.map(({ t, o, h, l, c, v }) => ['FPT', getVietnamDate(t), o, h, l, c, v].join());
+async function importFile(connection: ImportConnection, candles: readonly Candle[], formatTime: (t: number) => string) {
+  const rows = candles.map(({ t, o, h, l, c, v }) => ['FPT', formatTime(t), o, h, l, c, v].join());
   return importCandles(connection, await writeCsvFile(CANDLE_HEADER, ...rows), { priceUnit: 'vnd' });
+}
+
+function importDailyCandles(connection: ImportConnection, candles: readonly Candle[]) {
+  return importFile(connection, candles, getVietnamDate);
+}
+
+function importMinuteCandles(connection: ImportConnection, candles: readonly Candle[]) {
+  return importFile(connection, candles, (t) => new Date(t).toISOString());
 }
 
 async function connectAfterImport(candles: readonly Candle[]) {
@@ -98,6 +106,48 @@ describe('importing history after a two-for-one split', () => {
     await Promise.all([pendingImport, pendingRewrite]);
 
     expect(await readAdjustmentFactor(connection.database, 'FPT')).toBe(0.5);
+  });
+});
+
+describe('importing a split history in several files', () => {
+  const storedCloses = [20_000, 22_000, 24_000, 26_000, 28_000, 30_000, 32_000, 34_000, 36_000];
+  const splitCloses = [10_000, 11_000, 12_000, 13_000, 14_000, 15_000, 16_000, 17_000, 18_000];
+  const splitCandles = createDailyCandles(splitCloses);
+  const files = { oldest: splitCandles.slice(0, 3), middle: splitCandles.slice(3, 6), newest: splitCandles.slice(6) };
+
+  async function connectAfterImports(...candleFiles: Candle[][]) {
+    const connection = await connectTestDatabase();
+    await insertTestAssets(connection.database, [{ symbol: 'FPT', dailyCandles: createDailyCandles(storedCloses) }]);
+    for (const candles of candleFiles) await importDailyCandles(connection, candles);
+    return connection;
+  }
+
+  it.each([
+    ['oldest', 'middle', 'newest'],
+    ['middle', 'newest', 'oldest'],
+    ['oldest', 'newest', 'middle'],
+    ['newest', 'middle', 'oldest'],
+  ] as const)('adjusts each candle once in the order %s, %s, %s', async (...fileNames) => {
+    const connection = await connectAfterImports(...fileNames.map((fileName) => files[fileName]));
+    expect(await readCloses(connection)).toEqual(splitCloses);
+  });
+
+  it('rescales the candles of every file at the next split', async () => {
+    const nextSplitFile = createDailyCandles([8_000, 8_500, 9_000]);
+    const connection = await connectAfterImports(files.oldest, files.newest, nextSplitFile);
+    expect(await readCloses(connection)).toEqual([5_000, 5_500, 6_000, 6_500, 7_000, 7_500, 8_000, 8_500, 9_000]);
+  });
+
+  it('adjusts minute candles once when their file precedes the daily one', async () => {
+    const connection = await connectTestDatabase();
+    const dailyCandles = createDailyCandles(storedCloses);
+    const minuteCandles = createMinuteCandles([35_400, 35_600, 35_800, 36_000], '2026-02-27T10:00+07:00');
+    await insertTestAssets(connection.database, [{ symbol: 'FPT', dailyCandles, minuteCandles }]);
+
+    await importMinuteCandles(connection, createMinuteCandles([17_800, 17_900, 18_000], '2026-02-27T10:01+07:00'));
+    await importDailyCandles(connection, files.newest);
+
+    expect(await readCloses(connection, '1m')).toEqual([17_700, 17_800, 17_900, 18_000]);
   });
 });
 

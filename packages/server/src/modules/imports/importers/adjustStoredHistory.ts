@@ -1,16 +1,17 @@
-import { sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 
-import type { AssetKind, Candle, StoredTimeframe } from '@phin/core';
+import type { Candle } from '@phin/core';
 
 import type { Database } from '../../../database/connection';
-import {
-  findPriceAdjustment,
-  isUnitMismatch,
-  MIN_ADJUSTED_CANDLE_COUNT,
-  type PriceAdjustment,
-} from '../../market/historyComparison';
-import { applyPriceAdjustment } from '../../market/priceAdjustment';
+import { findPriceAdjustment, isUnitMismatch, MIN_ADJUSTED_CANDLE_COUNT } from '../../market/historyComparison';
+import { applyPriceAdjustment, recordAdjustedRange } from '../../market/priceAdjustment';
 import { readCandleRows, type Series } from '../../market/storedCandles';
+
+/** `firstTime` and `lastTime` are those of the series' candles in the file. */
+interface RewrittenSeries extends Series {
+  firstTime: number;
+  lastTime: number;
+}
 
 /** Bounds memory for a long minute series. It covers 40 years of a stock's daily candles. */
 const MAX_COMPARED_CANDLE_COUNT = 10_000;
@@ -30,29 +31,39 @@ async function createRewrittenRows(transaction: Database): Promise<void> {
   `.execute(transaction);
 }
 
-async function listRewrittenSeries(transaction: Database): Promise<Series[]> {
-  const { rows } = await sql<{ symbol: string; kind: AssetKind; timeframe: StoredTimeframe }>`
-    SELECT DISTINCT symbol, kind, timeframe FROM rewritten_rows JOIN assets USING (symbol)
+async function listRewrittenSeries(transaction: Database): Promise<RewrittenSeries[]> {
+  const { rows } = await sql<RewrittenSeries>`
+    SELECT json_build_object('symbol', symbol, 'kind', kind) AS asset, timeframe, min(t) AS first_time, max(t) AS last_time
+    FROM rewritten_rows JOIN assets USING (symbol)
+    GROUP BY symbol, kind, timeframe
   `.execute(transaction);
-  return rows.map(({ timeframe, ...asset }) => ({ asset, timeframe }));
+  return rows;
 }
 
-async function findImportedAdjustment(transaction: Database, series: Series): Promise<PriceAdjustment | null> {
-  const { asset, timeframe } = series;
+/** Returns true when it rescaled stored candles of `series`. */
+async function adjustSeries(transaction: Database, series: RewrittenSeries): Promise<boolean> {
+  const { asset, timeframe, firstTime, lastTime } = series;
   const { symbol, kind } = asset;
+  const seriesRows = sql`rewritten_rows WHERE symbol = ${symbol} AND timeframe = ${timeframe}`;
   const storedCandles = await readCandleRows(transaction, { symbol, timeframe, limit: MAX_COMPARED_CANDLE_COUNT });
-  const newestStoredTime = storedCandles.at(-1)?.t;
+  const newestStoredTime = storedCandles.at(-1)?.t ?? 0;
   const { rows: importedCandles } = await sql<Candle>`
-    SELECT t, o, h, l, c, v FROM rewritten_rows
-    WHERE symbol = ${symbol} AND timeframe = ${timeframe} AND t <= ${newestStoredTime}
+    SELECT t, o, h, l, c, v FROM ${seriesRows} AND t <= ${newestStoredTime}
     ORDER BY t DESC LIMIT ${MAX_COMPARED_CANDLE_COUNT}
   `.execute(transaction);
-
   const adjustment = findPriceAdjustment(storedCandles, importedCandles, kind);
-  if (adjustment === null || isUnitMismatch(adjustment, kind)) return null;
+  if (adjustment === null || isUnitMismatch(adjustment, kind)) return false;
+
+  const { ratio, endTime = lastTime + 1 } = adjustment;
   // A file that ends inside the adjusted range does not show which of the later stored candles the ratio applies to.
-  const isEndKnown = adjustment.endTime !== undefined || importedCandles[0]?.t === newestStoredTime;
-  return isEndKnown ? adjustment : null;
+  if (adjustment.endTime === undefined && lastTime < newestStoredTime) {
+    await recordAdjustedRange(transaction, series, { startTime: firstTime, endTime, ratio });
+    return false;
+  }
+
+  await applyPriceAdjustment(transaction, series, adjustment, sql`t NOT IN (SELECT t FROM ${seriesRows})`);
+  if (timeframe === '1m') await recordAdjustedRange(transaction, series, { startTime: 0, endTime, ratio });
+  return true;
 }
 
 /** Applies the splits and dividends that the staged candles show, and returns the number of adjusted series. */
@@ -60,14 +71,7 @@ export async function adjustStoredHistory(transaction: Database): Promise<number
   await createRewrittenRows(transaction);
   let adjustedCount = 0;
   for (const series of await listRewrittenSeries(transaction)) {
-    const adjustment = await findImportedAdjustment(transaction, series);
-    if (adjustment === null) continue;
-
-    const retainedFilter = sql<SqlBool>`t NOT IN (
-      SELECT t FROM rewritten_rows WHERE symbol = ${series.asset.symbol} AND timeframe = ${series.timeframe}
-    )`;
-    await applyPriceAdjustment(transaction, series, adjustment, retainedFilter);
-    adjustedCount++;
+    if (await adjustSeries(transaction, series)) adjustedCount++;
   }
   return adjustedCount;
 }
