@@ -23,6 +23,8 @@ test('chart with its sheets and every layer', async ({ page, t, saveScreenshot }
   await saveScreenshot('chart-indicators');
   await closeSheet({ page, t });
 
+  await tapButton(page, t('chart:scrollButtons.right'));
+  await saveScreenshot('chart-bar-end');
   await tapButton(page, t('chart:layers.title'));
   for (const index of [0, 1, 2]) await page.getByRole('switch').nth(index).tap();
   await saveScreenshot('chart-layers');
@@ -95,6 +97,8 @@ test('chart crosshair and alert', async ({ page, backend, t, saveScreenshot }) =
 
 test('chart of unusual series', async ({ page, t, saveScreenshot }) => {
   await openChart({ page, t }, 'VCB');
+  await tapButton(page, t('chart:scrollButtons.left'));
+  await saveScreenshot('chart-bar-start');
   await tapButton(page, t('chart:timeframes.1m'));
   await expect(getPlot(page)).toHaveAccessibleName(new RegExp(t('chart:timeframes.1m')));
   await saveScreenshot('chart-minutes');

@@ -121,7 +121,7 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     minHeight: ASSET_ROW_HEIGHT,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,

@@ -52,7 +52,7 @@ export function ColumnHeaders(props: ColumnHeadersProps): ReactElement {
       <ColumnHeader column="symbol" style={styles.symbolHeader} {...props} />
       <ColumnHeader column="volume" {...props} />
       <ColumnHeader column="price" style={styles.priceHeader} {...props} />
-      <ColumnHeader column="change" style={{ minWidth: changeColumnWidth + SPACING.md }} {...props} />
+      <ColumnHeader column="change" style={{ minWidth: changeColumnWidth + SPACING.sm }} {...props} />
     </View>
   );
 }

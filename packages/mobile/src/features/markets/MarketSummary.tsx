@@ -28,7 +28,7 @@ export function MarketSummary({ symbols, filter: { exchange, screener }, sort }:
 
   return (
     <View style={styles.summary}>
-      <Text variant="secondary" numberOfLines={2} style={styles.text}>
+      <Text variant="secondary" style={styles.text}>
         {parts.join(' · ')}
       </Text>
       {firstSymbol !== undefined && <FreshnessBadge symbol={firstSymbol} />}
@@ -39,13 +39,14 @@ export function MarketSummary({ symbols, filter: { exchange, screener }, sort }:
 const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     minHeight: 20,
     marginTop: SPACING.xs,
     // The column headers' touch targets supply the space below.
     marginBottom: -SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -25,7 +25,7 @@ function UserRows({ user }: { user: User }): ReactElement {
   return (
     <>
       <ListRow icon={UserRound} title={t('alias.title')} value={user.alias} onPress={() => setIsEditingAlias(true)} />
-      <ListRow icon={Mail} title={t('account.email')} value={user.email} />
+      <ListRow icon={Mail} title={t('account.email')} subtitle={user.email} />
       <ListRow
         icon={editCount === 0 ? CloudCheck : CloudUpload}
         title={t('account.sync')}

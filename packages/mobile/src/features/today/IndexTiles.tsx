@@ -11,6 +11,9 @@ import { useAsset, useQuote } from '../market';
 import { IndexSparkline } from './IndexSparkline';
 
 const INDEX_SYMBOLS = ['VNINDEX', 'HNXINDEX', 'UPCOMINDEX'];
+/** At 360 points a tile holds 86 points of text. "UPCoM-Index" and "1.605,59" fit up to these scales. */
+const MAX_NAME_SCALE = 1.1;
+const MAX_FIGURE_SCALE = 1.2;
 
 function IndexTile({ symbol, sessionDate }: { symbol: string; sessionDate: string | null }): ReactElement | null {
   const styles = useStyles();
@@ -23,18 +26,18 @@ function IndexTile({ symbol, sessionDate }: { symbol: string; sessionDate: strin
   const hasStopped = sessionDate !== null && getVietnamDate(Date.parse(quote.asOf)) < sessionDate;
   return (
     <Touchable onPress={() => navigation.navigate('AssetProfile', { symbol })} style={styles.tile}>
-      <Text variant="caption" color="text" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="caption" color="text" numberOfLines={1} maxFontSizeMultiplier={MAX_NAME_SCALE}>
         {asset.name}
       </Text>
-      <Text variant="sheetTitle" isNumeric numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="sheetTitle" isNumeric numberOfLines={1} maxFontSizeMultiplier={MAX_FIGURE_SCALE}>
         {formatPrice(getDisplayPrice(quote), asset)}
       </Text>
-      <Text variant="button" color={getBoardColor(quote)} isNumeric>
+      <Text variant="button" color={getBoardColor(quote)} isNumeric maxFontSizeMultiplier={MAX_FIGURE_SCALE}>
         {formatPercent(quote.changePct)}
       </Text>
       <IndexSparkline asset={asset} quote={quote} />
       {hasStopped && (
-        <Text variant="caption" color="stale" isNumeric>
+        <Text variant="caption" color="stale" isNumeric maxFontSizeMultiplier={MAX_NAME_SCALE}>
           {formatDate(quote.asOf)}
         </Text>
       )}

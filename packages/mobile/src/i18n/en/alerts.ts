@@ -43,6 +43,6 @@ export const alerts: Translation<typeof source> = {
     openSettings: 'Open settings',
     email: 'Alerts by email',
     emailDetail: 'Sent even when Phin is closed',
-    denied: 'Notifications are off. Alerts are still saved, but your phone will stay silent.',
+    denied: 'Notifications are off. Your alerts are still saved.',
   },
 };

@@ -40,6 +40,6 @@ export const alerts = {
     openSettings: 'Mở cài đặt',
     email: 'Báo qua email',
     emailDetail: 'Nhận cảnh báo cả khi đã đóng Phin',
-    denied: 'Thông báo đang tắt. Cảnh báo vẫn được lưu nhưng điện thoại sẽ không báo.',
+    denied: 'Thông báo đang tắt. Cảnh báo của bạn vẫn được lưu.',
   },
 } as const;

@@ -1,7 +1,7 @@
 export const profile = {
   openChart: 'Mở biểu đồ',
-  addToWatchlist: 'Thêm theo dõi',
-  watching: 'Đang theo dõi',
+  addToWatchlist: 'Theo dõi',
+  watching: 'Đã theo dõi',
   createAlert: 'Tạo cảnh báo giá',
   points: 'điểm',
   noTradeYet: 'Chưa khớp lệnh',

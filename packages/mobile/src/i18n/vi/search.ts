@@ -1,5 +1,5 @@
 export const search = {
-  placeholder: 'Mã hoặc tên, ví dụ FPT, Hòa Phát',
+  placeholder: 'Mã hoặc tên, ví dụ FPT',
   recent: 'Tìm kiếm gần đây',
   clearRecent: 'Xóa lịch sử',
   mostTraded: 'Giao dịch nhiều nhất',

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createThemedStyles, MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, RADII } from '../../theme';
 import { Text } from '../Text';
 import { Touchable } from './Touchable';
+
+/** Five Vietnamese labels fit 360 points up to this scale. */
+const MAX_LABEL_SCALE = 1.3;
 
 export interface SelectOption<Value> {
   value: Value;
@@ -39,7 +42,13 @@ export function SegmentedControl<Value extends string | number>({
             style={styles.target}
           >
             <View style={[styles.face, isSelected && styles.selected]}>
-              <Text variant="button" color={isSelected ? 'textPrimary' : 'text'} align="center" numberOfLines={1}>
+              <Text
+                variant="button"
+                color={isSelected ? 'textPrimary' : 'text'}
+                align="center"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              >
                 {option.label}
               </Text>
             </View>
@@ -62,6 +71,6 @@ const useStyles = createThemedStyles((colors, { scheme }) => ({
     backgroundColor: colors.inputFill,
   },
   target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: 7 },
-  face: { minHeight: 30, justifyContent: 'center', paddingHorizontal: SPACING.sm, borderRadius: RADII.control - 2 },
+  face: { minHeight: 30, justifyContent: 'center', paddingHorizontal: 2, borderRadius: RADII.control - 2 },
   selected: { backgroundColor: scheme === 'dark' ? colors.selectedFill : colors.background },
 }));

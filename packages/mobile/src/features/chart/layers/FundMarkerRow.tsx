@@ -25,15 +25,15 @@ export function FundMarkerRow({ marker }: { marker: FundMarker }): ReactElement 
   return (
     <View accessible style={styles.row}>
       <View style={styles.line}>
-        <Text variant="rowText" style={styles.leading}>
+        <Text variant="rowText" style={styles.name}>
           {label}
         </Text>
         <Text variant="rowTitle" isNumeric>
           {t('markers.weight', { weight: formatUnsignedPercent(weightPct) })}
         </Text>
       </View>
-      <View style={styles.line}>
-        <Text variant="secondary" style={styles.leading}>
+      <View style={styles.details}>
+        <Text variant="secondary">
           {formatDate(marker.t)}
           {value !== null && ` · ${t('markers.holdingValue', { value: formatCompactNumber(value) })}`}
         </Text>
@@ -48,5 +48,6 @@ export function FundMarkerRow({ marker }: { marker: FundMarker }): ReactElement 
 const styles = StyleSheet.create({
   row: { gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   line: { flexDirection: 'row', gap: SPACING.md },
-  leading: { flex: 1 },
+  name: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
 });
