@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     padding: SPACING.xs,
     borderRadius: RADII.tag,
   },
-  wide: { flexBasis: '45%' },
+  wide: { flexBasis: 'auto', minWidth: '30%' },
   large: { flexBasis: '45%', minHeight: 84 },
 });
