@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import fastify from 'fastify';
 import { z } from 'zod';
@@ -14,6 +15,8 @@ export interface ModelServer {
   setBehavior(behavior: ModelBehavior): void;
   /** Sets the time that each call takes. */
   setDelay(delayMs: number): void;
+  /** Holds every response until the returned function is called. */
+  pauseResponses(): () => void;
   close(): Promise<void>;
 }
 
@@ -46,8 +49,10 @@ function writeContent(requestBody: unknown, behavior: ModelBehavior): string {
 /** Starts a chat-completion server on loopback that writes from templates instead of running a model. */
 export async function startModelServer({ delayMs = 0 }: { delayMs?: number } = {}): Promise<ModelServer> {
   let behavior: ModelBehavior = 'normal';
+  let pendingResume: Promise<unknown> = Promise.resolve();
   const app = fastify({ forceCloseConnections: true });
   app.post('/v1/chat/completions', async (request, reply) => {
+    await pendingResume;
     await setTimeout(delayMs, undefined, { ref: false });
     if (behavior === 'hang') return reply.hijack();
     if (behavior === 'fail') return reply.code(500).send({ error: { message: 'The behavior is set to "fail"' } });
@@ -64,6 +69,11 @@ export async function startModelServer({ delayMs = 0 }: { delayMs?: number } = {
     },
     setDelay(nextDelayMs) {
       delayMs = nextDelayMs;
+    },
+    pauseResponses() {
+      const emitter = new EventEmitter();
+      pendingResume = once(emitter, 'resume');
+      return () => emitter.emit('resume');
     },
     close: () => app.close(),
   };

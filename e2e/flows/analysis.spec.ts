@@ -13,11 +13,12 @@ test('a Council that is running when the app closes can be read after the next l
   const fixtures = { page, backend, t };
   await signInWithBalance(fixtures, 5);
   await openProfile(fixtures, 'HPG');
-  backend.model.setDelay(700);
+  const resumeResponses = backend.model.pauseResponses();
   await startCouncil(fixtures, 'Is steel recovering?');
   await expect(page.getByText(/^In session/)).toBeVisible();
 
   await page.reload();
+  resumeResponses();
   await page.getByRole('tab', { name: t('tabs.Council') }).tap();
   await page.getByRole('button', { name: /Is steel recovering\?/ }).tap();
 
