@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getPlot, moveFingers, openChart, tapButton } from '../support/chart';
+import { getPlot, moveFingers, openChart, showCrosshair, tapButton } from '../support/chart';
 import { expect, test } from '../support/fixtures';
 import { findPlotPixels } from '../support/plotPixels';
 
@@ -35,16 +35,7 @@ test('the button that appears after a pan returns to the latest candle', async (
 });
 
 test("the crosshair's alert button asks a guest to sign in", async ({ page, t }) => {
-  await moveFingers(
-    page,
-    [
-      [
-        { x: 100, y: 300 },
-        { x: 104, y: 300 },
-      ],
-    ],
-    { holdMs: 1500 },
-  );
+  await showCrosshair({ page, t }, { x: 100, y: 300 });
 
   await tapButton(page, t('chart:plot.createAlert'));
 

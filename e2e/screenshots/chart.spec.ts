@@ -2,10 +2,10 @@ import {
   addComparison,
   closeSheet,
   getPlot,
-  moveFingers,
   openChart,
   pickAsset,
   placeDrawing,
+  showCrosshair,
   tapButton,
   zoomOut,
 } from '../support/chart';
@@ -78,16 +78,7 @@ test('chart drawings', async ({ page, t, saveScreenshot }) => {
 test('chart crosshair and alert', async ({ page, backend, t, saveScreenshot }) => {
   await signIn({ page, backend, t });
   await openChart({ page, t }, 'FPT');
-  await moveFingers(
-    page,
-    [
-      [
-        { x: 150, y: 200 },
-        { x: 170, y: 160 },
-      ],
-    ],
-    { holdMs: 1_000 },
-  );
+  await showCrosshair({ page, t }, { x: 170, y: 160 });
   await saveScreenshot('chart-crosshair');
   await tapButton(page, t('chart:plot.createAlert'));
   await tapButton(page, t('alerts:create'));

@@ -66,32 +66,35 @@ export async function placeDrawing(
   await expect(page.getByRole('button', { name: t('chart:drawings.delete') })).toBeVisible();
 }
 
-interface TouchOptions {
-  /** How long the fingers rest before they move. */
-  holdMs?: number;
+type SendTouch = (type: 'touchStart' | 'touchMove' | 'touchEnd', positions: PlotPosition[]) => Promise<unknown>;
+
+async function createTouchSender(page: Page): Promise<SendTouch> {
+  const origin = (await getPlot(page).boundingBox()) ?? { x: 0, y: 0 };
+  const session = await page.context().newCDPSession(page);
+  return (type, positions) => {
+    const touchPoints = positions.map(({ x, y }) => ({ x: origin.x + x, y: origin.y + y }));
+    return session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  };
 }
 
 /** Moves each finger from its first position to its second. One finger drags, and two pinch. */
-export async function moveFingers(
-  page: Page,
-  paths: [PlotPosition, PlotPosition][],
-  { holdMs = 0 }: TouchOptions = {},
-): Promise<void> {
-  const origin = (await getPlot(page).boundingBox()) ?? { x: 0, y: 0 };
-  const session = await page.context().newCDPSession(page);
-  const getTouchPoints = (progress: number): PlotPosition[] =>
-    paths
-      .map(([start, end]) => interpolatePosition(start, end, progress))
-      .map(({ x, y }) => ({ x: origin.x + x, y: origin.y + y }));
+export async function moveFingers(page: Page, paths: [PlotPosition, PlotPosition][]): Promise<void> {
+  const sendTouch = await createTouchSender(page);
+  const getPositions = (progress: number): PlotPosition[] =>
+    paths.map(([start, end]) => interpolatePosition(start, end, progress));
 
-  // Not awaited, or a slow machine would turn every drag into a long press.
-  void session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(0) });
-  await page.waitForTimeout(holdMs);
-  for (const progress of [0.1, 0.2, 0.4, 0.6, 0.8, 1]) {
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: getTouchPoints(progress) });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await session.detach();
+  // Sent together, because a pause of 300 ms between them would make the drag a long press.
+  await Promise.all([sendTouch('touchStart', getPositions(0)), sendTouch('touchMove', getPositions(0.1))]);
+  for (const progress of [0.2, 0.4, 0.6, 0.8, 1]) await sendTouch('touchMove', getPositions(progress));
+  await sendTouch('touchEnd', []);
+}
+
+/** Holds a finger at `position` until the crosshair appears with its alert button. */
+export async function showCrosshair({ page, t }: ChartFixtures, position: PlotPosition): Promise<void> {
+  const sendTouch = await createTouchSender(page);
+  await sendTouch('touchStart', [position]);
+  await expect(page.getByRole('button', { name: t('chart:plot.createAlert') })).toBeVisible();
+  await sendTouch('touchEnd', []);
 }
 
 /** Pinches to about three times as many candles. */
