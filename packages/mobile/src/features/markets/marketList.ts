@@ -1,6 +1,6 @@
 import { getDisplayPrice, type Asset, type Exchange, type Screener } from '@phin/core';
 
-import type { QuoteFigures } from '../market';
+import type { QuoteFigures } from '../market/quotes/quoteStore';
 
 export const MARKET_SEGMENTS = ['stock', 'crypto', 'commodity'] as const;
 
