@@ -54,6 +54,6 @@ export function PackTile({ packId, price, wallet, onPaid }: PackTileProps): Reac
 const useStyles = createThemedStyles((colors, theme) => ({
   tile: { flex: 1, overflow: 'hidden', borderRadius: RADII.card, borderWidth: 1, borderColor: colors.selectedFill },
   amount: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, paddingTop: SPACING.md },
-  detail: { paddingHorizontal: SPACING.md, paddingTop: 2, paddingBottom: SPACING.md },
+  detail: { paddingHorizontal: SPACING.xs, paddingTop: 2, paddingBottom: SPACING.md },
   price: { marginTop: 'auto', justifyContent: 'center', minHeight: 36, backgroundColor: getTintColor(theme, 'accent') },
 }));

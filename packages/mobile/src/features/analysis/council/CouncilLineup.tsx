@@ -11,7 +11,7 @@ import { ROLE_ICONS } from '../appearance';
 import { IconTile } from '../IconTile';
 import { COUNCIL_STAGES } from './stages';
 
-const MIN_THREE_COLUMN_WIDTH = 360;
+const MIN_THREE_COLUMN_WIDTH = 375;
 
 /** The 12 roles by stage, for a user who has not seen a session yet. */
 export function CouncilLineup(): ReactElement {
