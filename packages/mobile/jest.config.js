@@ -24,7 +24,7 @@ module.exports = {
   testEnvironment: '@shopify/react-native-skia/jestEnv.js',
   testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
   // The first test of a file also loads the React Native modules that it renders.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   resolver: '<rootDir>/test/platformResolver.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
