@@ -1,3 +1,4 @@
 import { defineConfig } from 'vitest/config';
 
-export default defineConfig({ test: { testTimeout: 60_000 } });
+// Without isolation, the test files of one worker load the server's dependencies once.
+export default defineConfig({ test: { isolate: false, testTimeout: 60_000 } });
